@@ -1,0 +1,127 @@
+import { situationSchema, SUBJECT_PICTURES } from '@stationsklar/core';
+import { z } from 'zod';
+import type { ContentFolder, Located } from './content-folder';
+import { conversationSource, examPartSource, personPicture, type DialogueSource } from './dialogues';
+import {
+  cardSource,
+  collocationSource,
+  pairSource,
+  type CardSource,
+  type CollocationSource,
+  type PairSource,
+} from './drills';
+import { slug, text, textUpTo } from './fields';
+
+const moduleHead = z.strictObject({
+  id: slug,
+  title: text,
+  situation: situationSchema,
+  order: z.int32().min(0),
+  picture: z.enum(SUBJECT_PICTURES),
+  summary: textUpTo(110),
+});
+
+const caseHead = z.strictObject({
+  id: slug,
+  order: z.int32().min(0),
+  title: textUpTo(30),
+  patient: z.strictObject({ name: text, age: z.int().min(0).max(120), place: text, picture: personPicture }),
+});
+
+export interface ModuleSource {
+  head: Located<z.infer<typeof moduleHead>> | undefined;
+  cards: Located<CardSource>[];
+  collocations: Located<CollocationSource>[];
+  pairs: Located<PairSource>[];
+  dialogues: Located<DialogueSource>[];
+}
+
+export interface CaseSource {
+  head: Located<z.infer<typeof caseHead>> | undefined;
+  dialogues: Located<DialogueSource>[];
+}
+
+/** What the files say. Whatever has a fault is left out. */
+export interface Sources {
+  modules: ModuleSource[];
+  cases: CaseSource[];
+}
+
+const MODULE_FILES = [
+  'module.yaml',
+  'flashcards.yaml',
+  'collocations.yaml',
+  'register.yaml',
+  'conversations',
+];
+const CASE_FILES = ['case.yaml', 'part1.yaml', 'part2.yaml'];
+const EXAM_PARTS = [
+  { number: 1, kind: 'exam1', partner: 'patient' },
+  { number: 2, kind: 'exam2', partner: 'colleague' },
+] as const;
+
+export async function readSources(folder: ContentFolder): Promise<Sources> {
+  const sources: Sources = { modules: [], cases: [] };
+  for (const id of await folder.list('modules')) sources.modules.push(await readModule(folder, id));
+  for (const id of await folder.list('exams')) sources.cases.push(await readCase(folder, id));
+  if (sources.modules.length === 0) folder.fault('modules', '', `no module found in ${folder.dir}`);
+  return sources;
+}
+
+async function readModule(folder: ContentFolder, moduleId: string): Promise<ModuleSource> {
+  const path = `modules/${moduleId}`;
+  const known = folder.faults.length;
+  const head = await readHead(folder, path, MODULE_FILES, moduleHead);
+  const cards = await folder.readItems(`${path}/flashcards.yaml`, cardSource);
+  const collocations = await folder.readItems(`${path}/collocations.yaml`, collocationSource);
+  const pairs = await folder.readItems(`${path}/register.yaml`, pairSource);
+  const dialogues: Located<DialogueSource>[] = [];
+  for (const name of await folder.list(`${path}/conversations`)) {
+    const file = `${path}/conversations/${name}`;
+    const source = await folder.read(file, conversationSource);
+    if (source)
+      dialogues.push({
+        ...source,
+        file,
+        moduleId,
+        caseId: null,
+        kind: 'guided',
+        tasks: [],
+        timeLimitSec: null,
+      });
+  }
+  const isEmpty = [cards, collocations, pairs, dialogues].every((items) => items.length === 0);
+  if (isEmpty && folder.faults.length === known)
+    folder.fault(`${path}/module.yaml`, moduleId, 'has no activity');
+  return { head, cards, collocations, pairs, dialogues };
+}
+
+async function readCase(folder: ContentFolder, caseId: string): Promise<CaseSource> {
+  const path = `exams/${caseId}`;
+  const head = await readHead(folder, path, CASE_FILES, caseHead);
+  const dialogues: Located<DialogueSource>[] = [];
+  for (const { number, kind, partner } of EXAM_PARTS) {
+    const file = `${path}/part${number}.yaml`;
+    const source = await folder.read(file, examPartSource);
+    if (!source) continue;
+    if (source.id !== `${caseId}-${number}`) folder.fault(file, 'id', `must be "${caseId}-${number}"`);
+    dialogues.push({ ...source, file, moduleId: null, caseId, kind, partner });
+  }
+  return { head, dialogues };
+}
+
+/** Reads the first of `files`, and refuses any other name, since a misspelt file would go unread. */
+async function readHead<T extends { id: string }>(
+  folder: ContentFolder,
+  path: string,
+  files: string[],
+  schema: z.ZodType<T>,
+): Promise<Located<T> | undefined> {
+  for (const name of await folder.list(path)) {
+    if (!files.includes(name)) folder.fault(`${path}/${name}`, '', `is none of ${files.join(', ')}`);
+  }
+  const file = `${path}/${files[0]}`;
+  const head = await folder.read(file, schema);
+  if (head && !path.endsWith(`/${head.id}`)) folder.fault(file, 'id', 'must be the name of its folder');
+  return head && { ...head, file };
+}
