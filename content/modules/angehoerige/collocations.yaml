@@ -17,7 +17,7 @@
   example: Auch als Praktikant hat er schon der Schweigepflicht unterlegen.
   participle: unterlegen
   distractors:
-    - { verb: unterschreiben, phrase: ein Formular unterschreiben }
+    - { verb: unterbringen, phrase: im Einzelzimmer unterbringen }
     - { verb: unterlassen, phrase: eine Maßnahme unterlassen }
     - { verb: behalten, phrase: etwas für sich behalten }
 - id: vollmacht-vorlegen
@@ -39,7 +39,7 @@
   example: Herr Arnold hat seine Einwilligung heute Morgen widerrufen.
   participle: widerrufen
   distractors:
-    - { verb: widersprechen, phrase: einer Entscheidung widersprechen }
+    - { verb: zurückrufen, phrase: die Tochter zurückrufen }
     - { verb: absagen, phrase: einen Besuch absagen }
     - { verb: abmelden, phrase: das Mittagessen abmelden }
 - id: willen-respektieren
@@ -83,9 +83,9 @@
   example: Mit Frau Brückner habe ich für Dienstag einen Termin vereinbart.
   participle: vereinbart
   distractors:
-    - { verb: einigen, phrase: sich auf eine Lösung einigen }
+    - { verb: verabreichen, phrase: ein Schmerzmittel verabreichen }
     - { verb: verständigen, phrase: den Betreuer verständigen }
-    - { verb: einladen, phrase: die Familie einladen }
+    - { verb: versorgen, phrase: einen Verstorbenen versorgen }
 - id: trost-spenden
   noun: Trost
   correctVerb: spenden
@@ -172,7 +172,7 @@
   participle: eingereicht
   distractors:
     - { verb: einweisen, phrase: einen Patienten einweisen }
-    - { verb: klagen, phrase: über Schmerzen klagen }
+    - { verb: anreichen, phrase: ein Getränk anreichen }
     - { verb: protestieren, phrase: gegen die Verlegung protestieren }
 - id: entschuldigung-bitten
   noun: Entschuldigung
@@ -204,9 +204,9 @@
   example: Der Nachtdienst hat um fünf Uhr die Angehörigen benachrichtigt.
   participle: benachrichtigt
   distractors:
-    - { verb: mitteilen, phrase: eine Änderung mitteilen }
-    - { verb: telefonieren, phrase: mit dem Hausarzt telefonieren }
-    - { verb: berichten, phrase: von der Nacht berichten }
+    - { verb: bekanntgeben, phrase: eine Änderung bekanntgeben }
+    - { verb: übermitteln, phrase: einen Befund übermitteln }
+    - { verb: protokollieren, phrase: eine Besprechung protokollieren }
 - id: gesellschaft-leisten
   noun: Gesellschaft
   correctVerb: leisten

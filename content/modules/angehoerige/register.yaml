@@ -22,8 +22,8 @@
   patientText: Mein Mann zieht jeden Abend den Mantel an und will zu seinem Elternhaus.
   technicalText: Laut Ehefrau zeigt er abends eine Hinlauftendenz.
   distractors:
-    - Laut Ehefrau zeigt er abends Abwehrverhalten.
-    - Die Ehefrau beschreibt eine Hinlauftendenz am Morgen.
+    - Laut Ehefrau zeigt er abends eine Apathie.
+    - Die Ehefrau beschreibt eine Apathie am Morgen.
   keyTerms:
     - { lay: immer wieder loswollen, tech: die Hinlauftendenz }
 - id: familie-schweigepflicht
@@ -31,8 +31,8 @@
   patientText: Ohne die Erlaubnis Ihres Bruders darf ich Ihnen nichts sagen.
   technicalText: Keine Auskunft, solange der Patient uns nicht von der Schweigepflicht entbindet.
   distractors:
-    - Ohne die Erlaubnis der Ärztin darf ich Ihnen nichts sagen.
-    - Ohne die Erlaubnis Ihres Bruders dürfen Sie nicht ins Zimmer.
+    - Ich darf Ihnen erst etwas sagen, wenn die Stationsärztin einverstanden ist.
+    - Sie dürfen erst ins Zimmer, wenn Ihr Bruder einverstanden ist.
   keyTerms:
     - { lay: nichts sagen dürfen, tech: die Schweigepflicht }
     - { lay: das Weitersagen erlauben, tech: von der Schweigepflicht entbinden }
@@ -50,7 +50,7 @@
   patientText: Von früher weiß Oma alles, aber was vor fünf Minuten war, ist weg.
   technicalText: Das Kurzzeitgedächtnis ist gestört, das Altgedächtnis erhalten.
   distractors:
-    - Das Altgedächtnis ist gestört, die Merkfähigkeit ist noch erhalten.
+    - Das Kurzzeitgedächtnis ist intakt, nur das Altgedächtnis lässt nach.
     - Das Kurzzeitgedächtnis ist intakt, die Wortfindung gestört.
   keyTerms:
     - { lay: "wissen, was eben war", tech: das Kurzzeitgedächtnis }
@@ -79,7 +79,7 @@
   patientText: Ich schaffe das mit meiner Frau nicht mehr allein. Mir muss jemand etwas abnehmen.
   technicalText: Der Ehemann ist überfordert und wünscht Entlastung.
   distractors:
-    - Der Ehemann ist überfordert, lehnt aber Hilfe ab.
+    - Der Ehemann ist zuversichtlich und lehnt Unterstützung ab.
     - Der Ehemann ist zuversichtlich und wünscht die Entlassung.
   keyTerms:
     - { lay: es nicht mehr schaffen, tech: überfordert }
@@ -99,7 +99,7 @@
   patientText: Ich habe aufgeschrieben, dass ich nie über einen Schlauch gefüttert werden will.
   technicalText: Laut Patientenverfügung lehnt er eine Sondenernährung ab.
   distractors:
-    - Laut Patientenverfügung lehnt er eine Beatmung ab.
+    - Er lehnt eine künstliche Beatmung schriftlich ab.
     - Er lehnt eine Sondenernährung bisher nur mündlich ab.
   keyTerms:
     - { lay: aufgeschriebener Wille, tech: die Patientenverfügung }

@@ -61,9 +61,9 @@
   example: Unser Team hat im Mai an einer Fortbildung teilgenommen.
   participle: teilgenommen
   distractors:
-    - { verb: besuchen, phrase: einen Patienten besuchen }
-    - { verb: wahrnehmen, phrase: einen Termin wahrnehmen }
-    - { verb: absolvieren, phrase: ein Praktikum absolvieren }
+    - { verb: mitteilen, phrase: einen Befund mitteilen }
+    - { verb: einnehmen, phrase: das Frühstück einnehmen }
+    - { verb: beistehen, phrase: einem Kranken beistehen }
 - id: pflegewagen-auffuellen
   noun: Pflegewagen
   correctVerb: auffüllen
@@ -96,7 +96,7 @@
   distractors:
     - { verb: anhalten, phrase: die Luft anhalten }
     - { verb: einnehmen, phrase: eine Mahlzeit einnehmen }
-    - { verb: aufpassen, phrase: auf die Drainage aufpassen }
+    - { verb: aufbewahren, phrase: Insulin im Kühlschrank aufbewahren }
 - id: bescheid-sagen
   noun: Bescheid
   correctVerb: sagen
@@ -117,7 +117,7 @@
   participle: übernommen
   distractors:
     - { verb: unternehmen, phrase: einen Gehversuch unternehmen }
-    - { verb: kümmern, phrase: sich um einen Patienten kümmern }
+    - { verb: vornehmen, phrase: eine Messung vornehmen }
     - { verb: überweisen, phrase: zum Facharzt überweisen }
 - id: material-bestellen
   noun: Material
@@ -128,7 +128,7 @@
   participle: bestellt
   distractors:
     - { verb: anrufen, phrase: die Apotheke anrufen }
-    - { verb: bitten, phrase: um Hilfe bitten }
+    - { verb: befragen, phrase: einen Patienten befragen }
     - { verb: einweisen, phrase: eine neue Kollegin einweisen }
 - id: keime-uebertragen
   noun: Keime
@@ -160,9 +160,9 @@
   example: Ich habe den Defekt am Spender heute früh gemeldet.
   participle: gemeldet
   distractors:
-    - { verb: informieren, phrase: die Ärztin informieren }
+    - { verb: anrufen, phrase: die Ärztin anrufen }
     - { verb: verständigen, phrase: die Tochter verständigen }
-    - { verb: warnen, phrase: vor dem nassen Boden warnen }
+    - { verb: verordnen, phrase: ein Hilfsmittel verordnen }
 - id: anruf-entgegennehmen
   noun: Anruf
   correctVerb: entgegennehmen
@@ -171,7 +171,7 @@
   example: Jonas hat um elf Uhr einen Anruf aus dem Labor entgegengenommen.
   participle: entgegengenommen
   distractors:
-    - { verb: antworten, phrase: auf eine Frage antworten }
+    - { verb: entgegenkommen, phrase: einem Wunsch entgegenkommen }
     - { verb: entnehmen, phrase: eine Probe entnehmen }
     - { verb: anheben, phrase: das Becken anheben }
 - id: isolierung-aufheben
@@ -183,7 +183,7 @@
   participle: aufgehoben
   distractors:
     - { verb: ausschalten, phrase: den Monitor ausschalten }
-    - { verb: entlassen, phrase: eine Patientin entlassen }
+    - { verb: abführen, phrase: mit einem Einlauf abführen }
     - { verb: stillen, phrase: eine Blutung stillen }
 - id: pause-machen
   noun: Pause
@@ -204,9 +204,9 @@
   example: Ich bin am Samstag für eine kranke Kollegin eingesprungen.
   participle: eingesprungen
   distractors:
-    - { verb: vertreten, phrase: die Stationsleitung vertreten }
-    - { verb: ersetzen, phrase: ein defektes Gerät ersetzen }
-    - { verb: auswechseln, phrase: die Batterie auswechseln }
+    - { verb: aufspringen, phrase: vor Schreck vom Stuhl aufspringen }
+    - { verb: einfallen, phrase: jemandem plötzlich wieder einfallen }
+    - { verb: nachfüllen, phrase: die Seife nachfüllen }
 - id: akku-aufladen
   noun: Akku
   correctVerb: aufladen

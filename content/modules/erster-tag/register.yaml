@@ -3,8 +3,8 @@
   patientText: Den Infekt habe ich mir erst hier im Krankenhaus geholt.
   technicalText: Der Patient berichtet von einer nosokomialen Infektion.
   distractors:
-    - Der Patient gibt einen ambulant erworbenen Infekt an.
-    - Der Patient gibt einen chronisch verlaufenden Infekt an.
+    - Der Patient berichtet von einer ambulant erworbenen Infektion.
+    - Der Patient wurde wegen einer Infektion ambulant behandelt.
   keyTerms:
     - { lay: im Krankenhaus geholt, tech: nosokomial }
 - id: station-geriatrie
@@ -42,7 +42,7 @@
   technicalText: Er wünscht ein Gespräch mit der Pflegedienstleitung.
   distractors:
     - Er wünscht ein Gespräch mit der Stationsleitung.
-    - Er bittet um einen Termin mit der Praxisanleiterin.
+    - Er bittet um einen Termin mit der Stationsärztin.
   keyTerms:
     - { lay: Chefin der Pflege im ganzen Haus, tech: die Pflegedienstleitung }
 - id: station-steril
@@ -70,8 +70,8 @@
   patientText: Heute Morgen hat mir die Schülerin im Bad geholfen.
   technicalText: Die Auszubildende hat sie im Frühdienst unterstützt.
   distractors:
-    - Sie hatte im Frühdienst Hilfe von der Praxisanleiterin.
-    - Sie hatte im Spätdienst Hilfe von der Auszubildenden.
+    - Die Praxisanleiterin hat ihr im Frühdienst assistiert.
+    - Die Pflegeassistentin hat ihr im Spätdienst assistiert.
   keyTerms:
     - { lay: Schülerin, tech: die Auszubildende }
     - { lay: heute Morgen, tech: im Frühdienst }
@@ -98,8 +98,8 @@
   patientText: Das Ding an der Wand mit dem Mittel gegen Keime ist kaputt.
   technicalText: Der Spender für das Desinfektionsmittel ist defekt.
   distractors:
-    - Der Spender für das Desinfektionsmittel ist leer.
-    - Der Abwurfbehälter für die Kanülen ist defekt.
+    - Der Spender für die Flüssigseife im Bad ist defekt.
+    - Der Behälter für die Flüssigseife im Bad ist leer.
   keyTerms:
     - { lay: kaputt, tech: defekt }
     - { lay: Mittel gegen Keime, tech: das Desinfektionsmittel }

@@ -8,7 +8,7 @@
   distractors:
     - { verb: aufbewahren, phrase: die Wertsachen aufbewahren }
     - { verb: warnen, phrase: vor einer Stufe warnen }
-    - { verb: sorgen, phrase: für Ruhe sorgen }
+    - { verb: versorgen, phrase: einen Bewohner versorgen }
 - id: zaehne-putzen
   noun: Zähne
   correctVerb: putzen
@@ -149,7 +149,7 @@
   example: Sie hat das Gewicht nach vorn verlagert und ist allein aufgestanden.
   participle: verlagert
   distractors:
-    - { verb: wiegen, phrase: den Patienten wiegen }
+    - { verb: bücken, phrase: sich zum Boden bücken }
     - { verb: umziehen, phrase: sich zur Nacht umziehen }
     - { verb: überweisen, phrase: zur Orthopädin überweisen }
 - id: gleichgewicht-halten
@@ -172,7 +172,7 @@
   participle: vorgebeugt
   distractors:
     - { verb: vorbereiten, phrase: das Material vorbereiten }
-    - { verb: schützen, phrase: die Haut schützen }
+    - { verb: schonen, phrase: den Rücken schonen }
     - { verb: vornehmen, phrase: eine Einschätzung vornehmen }
 - id: ressourcen-foerdern
   noun: Ressourcen

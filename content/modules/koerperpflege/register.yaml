@@ -13,8 +13,8 @@
   patientText: Ich habe kaum noch Spucke, mir klebt die Zunge am Gaumen.
   technicalText: Die Patientin klagt über eine Xerostomie.
   distractors:
-    - Sie beschreibt eine Hypersalivation.
-    - Sie beschreibt schmerzhafte Aphthen.
+    - Die Patientin beschreibt eine Hypersalivation.
+    - Die Patientin beschreibt schmerzhafte Aphthen.
   keyTerms:
     - { lay: trockener Mund, tech: die Xerostomie }
 - id: koerper-transfer
@@ -61,8 +61,8 @@
   patientText: Mit den Krücken komme ich allein bis zum Klo.
   technicalText: Toilettengang an Unterarmgehstützen selbstständig möglich.
   distractors:
-    - Sie ist am Rollator selbstständig bis zur Toilette mobil.
-    - Sie ist an Unterarmgehstützen mit Hilfe bis zur Toilette mobil.
+    - Mobilisation zur Toilette am Rollator selbstständig möglich.
+    - Mobilisation an Unterarmgehstützen ausschließlich assistiert.
   keyTerms:
     - { lay: Krücken, tech: die Unterarmgehstützen }
     - { lay: allein, tech: selbstständig }

@@ -8,7 +8,7 @@
   distractors:
     - { verb: ernähren, phrase: einen Patienten künstlich ernähren }
     - { verb: erreichen, phrase: ein Pflegeziel erreichen }
-    - { verb: unterstützen, phrase: beim Trinken unterstützen }
+    - { verb: anleiten, phrase: einen Schüler anleiten }
 - id: bett-beziehen
   noun: Bett
   correctVerb: beziehen
@@ -83,7 +83,7 @@
   example: Frau Aydin hat heute Nacht nur einmal auf die Klingel gedrückt.
   participle: gedrückt
   distractors:
-    - { verb: rufen, phrase: die Pflegekraft rufen }
+    - { verb: drucken, phrase: ein Etikett drucken }
     - { verb: melden, phrase: einen Sturz melden }
     - { verb: alarmieren, phrase: das Notfallteam alarmieren }
 - id: kissen-aufschuetteln
@@ -182,9 +182,9 @@
   example: Frau Aydin hat schon immer auf Schweinefleisch verzichtet.
   participle: verzichtet
   distractors:
-    - { verb: vermeiden, phrase: Zugluft vermeiden }
-    - { verb: verweigern, phrase: die Nahrung verweigern }
-    - { verb: weglassen, phrase: den Zucker weglassen }
+    - { verb: verhindern, phrase: einen Sturz verhindern }
+    - { verb: verneinen, phrase: Schmerzen verneinen }
+    - { verb: verlassen, phrase: die Station verlassen }
 - id: visite-begleiten
   noun: Visite
   correctVerb: begleiten
@@ -193,9 +193,9 @@
   example: Katrin hat heute in unserem Bereich die Visite begleitet.
   participle: begleitet
   distractors:
-    - { verb: teilnehmen, phrase: an der Besprechung teilnehmen }
-    - { verb: folgen, phrase: einer Anweisung folgen }
-    - { verb: mitkommen, phrase: zum Röntgen mitkommen }
+    - { verb: besichtigen, phrase: ein Pflegeheim besichtigen }
+    - { verb: befolgen, phrase: eine Anweisung befolgen }
+    - { verb: versorgen, phrase: eine Patientin versorgen }
 - id: appetit-anregen
   noun: Appetit
   correctVerb: anregen

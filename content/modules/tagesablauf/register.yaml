@@ -31,8 +31,8 @@
   patientText: Bitte essen Sie im Sitzen, damit nichts in die Luftröhre kommt.
   technicalText: Wegen Aspirationsgefahr Mahlzeiten nur in aufrechter Position.
   distractors:
-    - Bitte essen Sie im Sitzen, sonst bekommen Sie Sodbrennen.
-    - Bitte essen Sie vorerst nichts, damit die Luftröhre frei bleibt.
+    - Bitte essen Sie im Sitzen, sonst stoßen Sie sauer auf.
+    - Bitte essen Sie vorerst nichts, sonst kommt etwas in die Lunge.
   keyTerms:
     - { lay: etwas kommt in die Luftröhre, tech: die Aspiration }
 - id: ablauf-pueriert
@@ -40,8 +40,8 @@
   patientText: Ihr Essen kommt als Brei, und den Tee machen wir dickflüssig.
   technicalText: Er erhält pürierte Kost und angedickte Getränke.
   distractors:
-    - Sie bekommen alles klein geschnitten und dazu dickflüssigen Tee.
-    - Sie bekommen alles klein geschnitten und dazu nur lauwarmen Tee.
+    - Ihr Essen kommt klein geschnitten, dazu gibt es dickflüssigen Tee.
+    - Ihre Mahlzeiten kommen klein geschnitten, dazu lauwarme Getränke.
   keyTerms:
     - { lay: als Brei, tech: püriert }
     - { lay: dickflüssig gemacht, tech: angedickt }
@@ -51,7 +51,7 @@
   technicalText: Seit Tagen besteht Inappetenz ohne Übelkeit.
   distractors:
     - Seit Tagen besteht Inappetenz mit Übelkeit.
-    - Seit Tagen hat sie Übelkeit mit Erbrechen.
+    - Seit Tagen besteht Völlegefühl mit Übelkeit.
   keyTerms:
     - { lay: keine Lust zu essen, tech: die Inappetenz }
 - id: ablauf-anreichen
