@@ -7,7 +7,7 @@
   participle: ermittelt
   distractors:
     - { verb: leisten, phrase: Beistand leisten }
-    - { verb: erkundigen, phrase: sich nach dem Schlaf erkundigen }
+    - { verb: verabreichen, phrase: Sondenkost verabreichen }
     - { verb: erteilen, phrase: Auskunft erteilen }
 - id: pflegegrad-beantragen
   noun: Pflegegrad
@@ -28,7 +28,7 @@
   example: Bis zum Sturz hat sie den Haushalt allein geführt.
   participle: geführt
   distractors:
-    - { verb: sorgen, phrase: für Ruhe sorgen }
+    - { verb: behandeln, phrase: eine Wunde behandeln }
     - { verb: ausüben, phrase: einen Beruf ausüben }
     - { verb: treiben, phrase: Sport treiben }
 - id: hilfe-in-anspruch-nehmen
@@ -39,9 +39,9 @@
   example: Herr Eilers hat bisher keine Hilfe in Anspruch genommen.
   participle: genommen
   distractors:
-    - { verb: holen, phrase: den Arzt holen }
-    - { verb: bekommen, phrase: Besuch bekommen }
-    - { verb: stellen, phrase: einen Antrag stellen }
+    - { verb: setzen, phrase: eine Spritze setzen }
+    - { verb: ziehen, phrase: den Zugang ziehen }
+    - { verb: legen, phrase: eine Magensonde legen }
 - id: hausnotruf-ausloesen
   noun: Hausnotruf
   correctVerb: auslösen
@@ -61,7 +61,7 @@
   example: Mit Hilfe der Nachbarin hat sie den Alltag gut bewältigt.
   participle: bewältigt
   distractors:
-    - { verb: zurechtkommen, phrase: mit dem Rollator zurechtkommen }
+    - { verb: verabreichen, phrase: ein Zäpfchen verabreichen }
     - { verb: bewilligen, phrase: eine Reha bewilligen }
     - { verb: bedienen, phrase: das Pflegebett bedienen }
 - id: einkaeufe-erledigen
@@ -73,7 +73,7 @@
   participle: erledigt
   distractors:
     - { verb: erfüllen, phrase: eine Bitte erfüllen }
-    - { verb: kümmern, phrase: sich um die Wäsche kümmern }
+    - { verb: behandeln, phrase: den Bluthochdruck behandeln }
     - { verb: erleiden, phrase: einen Schlaganfall erleiden }
 - id: treppen-steigen
   noun: Treppen
@@ -184,7 +184,7 @@
   distractors:
     - { verb: abgeben, phrase: eine Urinprobe abgeben }
     - { verb: ausmachen, phrase: das Licht ausmachen }
-    - { verb: verzichten, phrase: auf Zucker verzichten }
+    - { verb: entlassen, phrase: eine Patientin entlassen }
 - id: alkohol-verzichten
   noun: Alkohol
   correctVerb: verzichten
@@ -193,9 +193,9 @@
   example: Wegen der Tabletten hat er vier Wochen auf Alkohol verzichtet.
   participle: verzichtet
   distractors:
-    - { verb: vermeiden, phrase: Druckstellen vermeiden }
-    - { verb: aufhören, phrase: mit dem Trinken aufhören }
-    - { verb: ablehnen, phrase: das Essen ablehnen }
+    - { verb: verzeihen, phrase: einen Fehler verzeihen }
+    - { verb: abmelden, phrase: das Mittagessen abmelden }
+    - { verb: unterbrechen, phrase: das Gespräch unterbrechen }
 - id: sturzrisiko-einschaetzen
   noun: Sturzrisiko
   correctVerb: einschätzen
@@ -204,9 +204,9 @@
   example: Ich habe das Sturzrisiko bei der Aufnahme als hoch eingeschätzt.
   participle: eingeschätzt
   distractors:
-    - { verb: aufpassen, phrase: auf die Stufe aufpassen }
-    - { verb: schützen, phrase: die Hüfte schützen }
-    - { verb: warnen, phrase: vor dem nassen Boden warnen }
+    - { verb: beaufsichtigen, phrase: die Einnahme beaufsichtigen }
+    - { verb: stützen, phrase: den Patienten stützen }
+    - { verb: einschalten, phrase: das Nachtlicht einschalten }
 - id: stolperfallen-beseitigen
   noun: Stolperfallen
   correctVerb: beseitigen

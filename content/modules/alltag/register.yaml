@@ -14,7 +14,7 @@
   technicalText: Restharn nach der Miktion kontrollieren.
   distractors:
     - Wir sehen nach, wie voll Ihre Blase vor dem Wasserlassen ist.
-    - Wir untersuchen, ob in Ihrem Urin noch Bakterien sind.
+    - Wir messen, wie viel Urin beim Wasserlassen kommt.
   keyTerms:
     - { lay: die Blase wird nicht leer, tech: der Restharn }
     - { lay: Wasserlassen, tech: die Miktion }
@@ -23,8 +23,8 @@
   patientText: Ich kann seit Tagen nicht groß, und mein Bauch ist voller Luft.
   technicalText: Die Patientin hat eine Obstipation mit Meteorismus.
   distractors:
-    - Sie hat eine Stuhlinkontinenz mit Meteorismus.
-    - Die Patientin klagt über Obstipation und Appetitlosigkeit.
+    - Sie klagt über Stuhlinkontinenz und Meteorismus.
+    - Die Patientin klagt über eine Obstipation mit Nausea.
   keyTerms:
     - { lay: nicht groß können, tech: die Obstipation }
     - { lay: Luft im Bauch, tech: der Meteorismus }
@@ -33,8 +33,8 @@
   patientText: Sie sind wackelig auf den Beinen und können leicht fallen.
   technicalText: Erhöhtes Sturzrisiko bei Gangunsicherheit.
   distractors:
-    - Sie sehen nicht mehr gut und können deshalb leicht hinfallen.
-    - Sie sind unsicher auf den Beinen, seit Sie hingefallen sind.
+    - Sie sehen nicht mehr gut und können leicht fallen.
+    - Sie gehen nicht sicher und sind schon hingefallen.
   keyTerms:
     - { lay: wackelig auf den Beinen, tech: die Gangunsicherheit }
     - { lay: leicht fallen können, tech: das Sturzrisiko }
@@ -43,7 +43,7 @@
   patientText: Ich habe grauen Star, und hören tue ich auch schlecht.
   technicalText: Bekannt sind eine Katarakt und eine Hypakusis.
   distractors:
-    - Vorbekannt sind ein Glaukom und eine Hypakusis.
+    - Sie hat ein Glaukom und eine chronische Hypakusis.
     - Sie hat eine Katarakt und einen chronischen Tinnitus.
   keyTerms:
     - { lay: grauer Star, tech: die Katarakt }
@@ -63,7 +63,7 @@
   technicalText: Alleinstehend, Wohnung nicht barrierefrei.
   distractors:
     - Sie leben allein, und in Ihrer Wohnung gibt es keine Hindernisse.
-    - Sie wohnen zu zweit und haben zu Hause Schwellen oder enge Türen.
+    - Sie leben zu zweit, und in Ihrer Wohnung gibt es einige Hindernisse.
   keyTerms:
     - { lay: allein leben, tech: alleinstehend }
     - { lay: ohne Stufen und enge Türen, tech: barrierefrei }
@@ -110,6 +110,6 @@
   technicalText: Es besteht eine Pollakisurie.
   distractors:
     - Sie müssen oft zur Toilette, und es kommt immer sehr viel Urin.
-    - Sie müssen selten zur Toilette, und es kommt wenig Urin.
+    - Sie müssen selten Wasser lassen, und es kommt immer wenig Urin.
   keyTerms:
     - { lay: oft und wenig Wasser lassen, tech: die Pollakisurie }

@@ -8,7 +8,7 @@
   distractors:
     - { verb: messen, phrase: den Blutdruck messen }
     - { verb: anheben, phrase: das Becken anheben }
-    - { verb: abnehmen, phrase: Blut abnehmen }
+    - { verb: verabreichen, phrase: ein Medikament verabreichen }
 - id: patientin-aufnehmen
   noun: Patientin
   correctVerb: aufnehmen
@@ -94,9 +94,9 @@
   example: Frau Jäger hat nach dem Mittagessen über Übelkeit geklagt.
   participle: geklagt
   distractors:
-    - { verb: leiden, phrase: unter Schwindel leiden }
-    - { verb: angeben, phrase: Schmerzen angeben }
-    - { verb: haben, phrase: Fieber haben }
+    - { verb: rufen, phrase: den Arzt rufen }
+    - { verb: beantragen, phrase: eine Kur beantragen }
+    - { verb: klopfen, phrase: an die Tür klopfen }
 - id: asthma-leiden
   noun: Asthma
   correctVerb: leiden
@@ -105,9 +105,9 @@
   example: Herr Eckert hat schon als Kind an Asthma gelitten.
   participle: gelitten
   distractors:
-    - { verb: klagen, phrase: über Luftnot klagen }
-    - { verb: spüren, phrase: einen Druck spüren }
-    - { verb: ertragen, phrase: Schmerzen ertragen }
+    - { verb: leiten, phrase: eine Station leiten }
+    - { verb: tragen, phrase: ein Hörgerät tragen }
+    - { verb: verletzen, phrase: sich an der Hand verletzen }
 - id: luft-bekommen
   noun: Luft
   correctVerb: bekommen
@@ -149,9 +149,9 @@
   example: Herr Fuchs hat seit dem Herbst deutlich an Gewicht verloren.
   participle: verloren
   distractors:
-    - { verb: senken, phrase: das Fieber senken }
+    - { verb: lindern, phrase: den Husten lindern }
     - { verb: verpassen, phrase: einen Termin verpassen }
-    - { verb: entfernen, phrase: das Pflaster entfernen }
+    - { verb: verlassen, phrase: die Station verlassen }
 - id: diagnose-stellen
   noun: Diagnose
   correctVerb: stellen
@@ -205,8 +205,8 @@
   participle: zugezogen
   distractors:
     - { verb: anziehen, phrase: sich Handschuhe anziehen }
-    - { verb: anstecken, phrase: sich mit Grippe anstecken }
-    - { verb: erkranken, phrase: an Krebs erkranken }
+    - { verb: zunehmen, phrase: zwei Kilo zunehmen }
+    - { verb: zudecken, phrase: sich warm zudecken }
 - id: angaben-zusammenfassen
   noun: Angaben
   correctVerb: zusammenfassen

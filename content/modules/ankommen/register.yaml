@@ -3,7 +3,7 @@
   patientText: Auf dem Sofa geht es mir gut, aber auf der Treppe bleibt mir die Luft weg.
   technicalText: Der Patient gibt eine Belastungsdyspnoe an.
   distractors:
-    - Der Patient klagt über Dyspnoe schon in Ruhe.
+    - Der Patient klagt über Dyspnoe in Ruhe.
     - Der Patient klagt über Vertigo bei Belastung.
   keyTerms:
     - { lay: Luftnot bei Anstrengung, tech: die Belastungsdyspnoe }
@@ -62,8 +62,8 @@
   patientText: Die Blutarmut macht Sie so schlapp.
   technicalText: Abgeschlagenheit infolge einer Anämie.
   distractors:
-    - Sie sind schlapp, weil Ihnen Wasser fehlt.
-    - Sie sind zittrig, weil Ihnen Blut fehlt.
+    - Der Mangel an Wasser macht Sie so schlapp.
+    - Durch den Mangel an Blut zittern Sie.
   keyTerms:
     - { lay: Blutarmut, tech: die Anämie }
     - { lay: schlapp sein, tech: die Abgeschlagenheit }
@@ -82,7 +82,7 @@
   technicalText: Morgen früh bitte eine Sputumprobe gewinnen.
   distractors:
     - Bitte geben Sie uns morgen früh etwas Urin in diesem Becher.
-    - Bitte geben Sie uns morgen früh etwas Spucke im Becher.
+    - Bitte geben Sie morgen früh etwas Speichel in den Becher.
   keyTerms:
     - { lay: Schleim beim Husten, tech: das Sputum }
 - id: ankommen-teerstuhl
@@ -100,7 +100,7 @@
   technicalText: Elektive Aufnahme bei Cholelithiasis.
   distractors:
     - Sie sind als Notfall wegen Ihrer Gallensteine bei uns.
-    - Sie sind wie geplant wegen Ihrer Nierensteine bei uns.
+    - Sie sind heute wie geplant wegen Ihrer Nierensteine bei uns.
   keyTerms:
     - { lay: geplant, tech: elektiv }
     - { lay: Gallensteine, tech: die Cholelithiasis }
@@ -109,8 +109,8 @@
   patientText: Alle paar Tage blutet mir die Nase, einfach so.
   technicalText: Sie schildert eine rezidivierende Epistaxis.
   distractors:
-    - Sie schildert eine einmalige Epistaxis.
-    - Sie berichtet über eine rezidivierende Emesis.
+    - Sie berichtet über eine einmalige Epistaxis.
+    - Sie berichtet über eine häufige Emesis.
   keyTerms:
     - { lay: Nasenbluten, tech: die Epistaxis }
     - { lay: alle paar Tage wieder, tech: rezidivierend }

@@ -18,7 +18,7 @@
   participle: verabreicht
   distractors:
     - { verb: durchführen, phrase: eine Therapie durchführen }
-    - { verb: behandeln, phrase: einen Infekt behandeln }
+    - { verb: verabreden, phrase: einen Termin verabreden }
     - { verb: verständigen, phrase: die Ärztin verständigen }
 - id: tablette-einnehmen
   noun: Tablette
@@ -50,7 +50,7 @@
   example: Die Ärztin hat die Dosis bei der Visite auf 10 mg erhöht.
   participle: erhöht
   distractors:
-    - { verb: steigen, phrase: auf die Waage steigen }
+    - { verb: hochklappen, phrase: das Seitenteil hochklappen }
     - { verb: hochlagern, phrase: den Arm hochlagern }
     - { verb: aufrichten, phrase: den Oberkörper aufrichten }
 - id: kortison-ausschleichen
@@ -160,9 +160,9 @@
   example: Frau Gottschalk hat 2019 auf Penicillin allergisch reagiert.
   participle: reagiert
   distractors:
-    - { verb: vertragen, phrase: die Narkose vertragen }
-    - { verb: leiden, phrase: an Heuschnupfen leiden }
-    - { verb: entwickeln, phrase: einen Ausschlag entwickeln }
+    - { verb: handeln, phrase: im Notfall handeln }
+    - { verb: fühlen, phrase: sich krank fühlen }
+    - { verb: beantworten, phrase: eine Frage beantworten }
 - id: praeparat-vertragen
   noun: Präparat
   correctVerb: vertragen
@@ -215,6 +215,6 @@
   example: Dr. Hahn hat den Patienten über die Nebenwirkungen aufgeklärt.
   participle: aufgeklärt
   distractors:
-    - { verb: erklären, phrase: die Einnahme erklären }
-    - { verb: hinweisen, phrase: auf eine Gefahr hinweisen }
-    - { verb: besprechen, phrase: den Befund besprechen }
+    - { verb: aufrufen, phrase: den nächsten Patienten aufrufen }
+    - { verb: anordnen, phrase: eine Therapie anordnen }
+    - { verb: auffordern, phrase: zum Husten auffordern }

@@ -14,7 +14,7 @@
   technicalText: Antikoagulans einmal täglich abends subkutan.
   distractors:
     - Den Blutverdünner bekommen Sie jeden Abend in die Vene.
-    - Das Zuckermittel spritzen wir Ihnen abends unter die Haut.
+    - Das Zuckermittel bekommen Sie jeden Abend als Spritze in den Bauch.
   keyTerms:
     - { lay: Blutverdünner, tech: das Antikoagulans }
     - { lay: unter die Haut, tech: subkutan }
@@ -23,7 +23,7 @@
   patientText: Lassen Sie das Beruhigungsmittel unter der Zunge zergehen.
   technicalText: Das Sedativum wird sublingual eingenommen.
   distractors:
-    - Legen Sie das Schmerzmittel bitte unter die Zunge.
+    - Legen Sie das Schmerzmittel unter die Zunge und warten Sie.
     - Legen Sie das Beruhigungsmittel auf die Zunge und schlucken Sie.
   keyTerms:
     - { lay: Beruhigungsmittel, tech: das Sedativum }
@@ -33,7 +33,7 @@
   patientText: Von dem Mittel gegen die Bakterien hatte ich überall juckende Quaddeln.
   technicalText: Unter dem Antibiotikum trat eine Urtikaria auf.
   distractors:
-    - Unter dem Antibiotikum kam es zu einem leichten Ikterus.
+    - Unter dem Antibiotikum trat ein leichter Ikterus auf.
     - Unter dem Antimykotikum kam es zu einer Urtikaria.
   keyTerms:
     - { lay: Quaddeln, tech: die Urtikaria }
@@ -43,8 +43,8 @@
   patientText: Eine Schlaftablette nehme ich nur, wenn ich gar nicht zur Ruhe komme.
   technicalText: Er nimmt ein Hypnotikum als Bedarfsmedikation.
   distractors:
-    - Er hat ein Hypnotikum als Dauermedikation.
-    - Er nimmt bei Bedarf ein Antihypertensivum.
+    - Er hat ein Hypnotikum in der Dauermedikation.
+    - Er hat ein Antihypertensivum als Bedarfsmedikation.
   keyTerms:
     - { lay: Schlaftablette, tech: das Hypnotikum }
     - { lay: nur wenn nötig, tech: die Bedarfsmedikation }
@@ -73,7 +73,7 @@
   patientText: Die Abführtropfen kaufe ich mir selbst, mein Arzt weiß nichts davon.
   technicalText: Die Patientin verwendet ein Laxans in Selbstmedikation.
   distractors:
-    - Sie nimmt ein Laxans nach ärztlicher Verordnung.
+    - Die Patientin verwendet ein Laxans nach Verordnung.
     - Sie nimmt ein Diuretikum ohne ärztliche Verordnung.
   keyTerms:
     - { lay: Abführtropfen, tech: das Laxans }
@@ -112,7 +112,7 @@
   patientText: Im Frühling brauche ich meine Allergietabletten, wegen des Heuschnupfens.
   technicalText: Bei Pollinosis nimmt sie saisonal ein Antihistaminikum.
   distractors:
-    - Wegen einer Pollinosis braucht sie ganzjährig Antihistaminika.
+    - Wegen Pollinosis braucht sie ganzjährig ein Antihistaminikum.
     - Wegen Urtikaria braucht sie saisonal Antihistaminika.
   keyTerms:
     - { lay: Heuschnupfen, tech: die Pollinosis }

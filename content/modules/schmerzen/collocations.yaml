@@ -50,7 +50,7 @@
   example: Der Schmerz hat bis in den linken Arm ausgestrahlt.
   participle: ausgestrahlt
   distractors:
-    - { verb: bestrahlen, phrase: einen Tumor bestrahlen }
+    - { verb: überweisen, phrase: in eine Fachklinik überweisen }
     - { verb: ausscheiden, phrase: Urin ausscheiden }
     - { verb: verschlimmern, phrase: die Beschwerden verschlimmern }
 - id: gesicht-verziehen
@@ -127,9 +127,9 @@
   example: Frau Horváth hat gut auf die Schmerztherapie angesprochen.
   participle: angesprochen
   distractors:
-    - { verb: vertragen, phrase: ein Medikament vertragen }
-    - { verb: profitieren, phrase: von der Reha profitieren }
-    - { verb: absprechen, phrase: das Vorgehen absprechen }
+    - { verb: aussprechen, phrase: den Namen richtig aussprechen }
+    - { verb: anrufen, phrase: die Apotheke anrufen }
+    - { verb: beantworten, phrase: eine Anfrage beantworten }
 - id: verspannung-loesen
   noun: Verspannung
   correctVerb: lösen
@@ -171,9 +171,9 @@
   example: Herr Gebremariam hat gegen 3 Uhr ein Schmerzmittel verlangt.
   participle: verlangt
   distractors:
-    - { verb: bitten, phrase: um Hilfe bitten }
+    - { verb: befragen, phrase: den Patienten befragen }
     - { verb: auffordern, phrase: zum Trinken auffordern }
-    - { verb: erkundigen, phrase: sich nach dem Befinden erkundigen }
+    - { verb: verständigen, phrase: die Tochter verständigen }
 - id: schmerzdienst-hinzuziehen
   noun: Schmerzdienst
   correctVerb: hinzuziehen
@@ -184,7 +184,7 @@
   distractors:
     - { verb: hochziehen, phrase: die Hose hochziehen }
     - { verb: verabreichen, phrase: die Tropfen verabreichen }
-    - { verb: telefonieren, phrase: mit dem Labor telefonieren }
+    - { verb: zurückziehen, phrase: die Kanüle zurückziehen }
 - id: zeitabstand-einhalten
   noun: Zeitabstand
   correctVerb: einhalten
@@ -204,9 +204,9 @@
   example: Die Bewohnerin hat beim Umlagern vor Schmerzen gestöhnt.
   participle: gestöhnt
   distractors:
-    - { verb: äußern, phrase: einen Wunsch äußern }
+    - { verb: gurgeln, phrase: mit Salbeitee gurgeln }
     - { verb: schnarchen, phrase: im Schlaf schnarchen }
-    - { verb: empfinden, phrase: Angst empfinden }
+    - { verb: niesen, phrase: in die Armbeuge niesen }
 - id: linderung-verschaffen
   noun: Linderung
   correctVerb: verschaffen

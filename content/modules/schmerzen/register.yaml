@@ -13,7 +13,7 @@
   technicalText: Analgetikum vor der Mobilisation verabreichen.
   distractors:
     - Nach dem Aufstehen gebe ich Ihnen ein Mittel gegen Schmerzen.
-    - Vor dem Aufstehen gebe ich Ihnen ein Mittel gegen Übelkeit.
+    - Sie bekommen erst ein Mittel gegen Übelkeit und stehen dann auf.
   keyTerms:
     - { lay: Schmerzmittel, tech: das Analgetikum }
     - { lay: aufstehen, tech: die Mobilisation }
@@ -33,7 +33,7 @@
   technicalText: Kontusion der Schulter, Fraktur ausgeschlossen.
   distractors:
     - Ihre Schulter ist ausgerenkt, aber gebrochen ist nichts.
-    - Die Schulter ist geprellt und vielleicht auch gebrochen.
+    - Ihre Schulter ist gebrochen, aber zum Glück nicht ausgerenkt.
   keyTerms:
     - { lay: Prellung, tech: die Kontusion }
     - { lay: nichts gebrochen, tech: Fraktur ausgeschlossen }
@@ -42,7 +42,7 @@
   patientText: Wo tut es weh, und zieht es noch woandershin?
   technicalText: Lokalisation und Ausstrahlung erfragen.
   distractors:
-    - Wo sitzt der Schmerz, und wie fühlt er sich an?
+    - Wo tut es weh, und wie fühlt sich der Schmerz an?
     - Wie stark ist der Schmerz, und wohin zieht er?
   keyTerms:
     - { lay: wo es wehtut, tech: die Lokalisation }
@@ -99,7 +99,7 @@
   patientText: In meinem Kopf hämmert es, aber nur auf der linken Seite.
   technicalText: Sie hat eine pulsierende Cephalgie links.
   distractors:
-    - Sie beschreibt eine dumpfe Cephalgie links.
+    - Sie hat eine dumpfe Cephalgie links.
     - Sie beschreibt eine diffuse Cephalgie.
   keyTerms:
     - { lay: Kopfweh, tech: die Cephalgie }
