@@ -62,8 +62,8 @@
   patientText: Die Blutarmut macht Sie so schlapp.
   technicalText: Abgeschlagenheit infolge einer Anämie.
   distractors:
-    - Der Mangel an Wasser macht Sie so schlapp.
-    - Durch den Mangel an Blut zittern Sie.
+    - Sie sind ausgetrocknet und deshalb schlapp.
+    - Sie sind blutarm und deshalb zittrig.
   keyTerms:
     - { lay: Blutarmut, tech: die Anämie }
     - { lay: schlapp sein, tech: die Abgeschlagenheit }

@@ -249,8 +249,8 @@
 - id: gicht
   term: Gicht
   article: die
-  definition: Zu viel Harnsäure im Blut entzündet ein Gelenk, oft am großen Zeh.
-  synonyms: [Zipperlein, Arthritis urica]
+  definition: Kleine Kristalle entzünden plötzlich ein Gelenk, oft am großen Zeh.
+  synonyms: [zu hohe Harnsäure, Arthritis urica]
   example: Er hat Gicht und erträgt nicht einmal die Decke auf dem Fuß.
 - id: bandscheibenvorfall
   term: Bandscheibenvorfall
