@@ -111,7 +111,7 @@
   patientText: Die Ärztin vermutet bei Ihrer Mutter eine Blutvergiftung.
   technicalText: Laut Ärztin besteht der Verdacht auf eine Sepsis.
   distractors:
-    - Die Ärztin vermutet bei Ihrer Mutter eine Blutarmut.
+    - Die Ärztin vermutet, dass Ihre Mutter eine Blutarmut hat.
     - Laut Ärztin hat Ihre Mutter sicher eine Blutvergiftung.
   keyTerms:
     - { lay: die Blutvergiftung, tech: die Sepsis }

@@ -4,17 +4,17 @@
   technicalText: Präoperativ gilt eine Nahrungskarenz von sechs Stunden.
   distractors:
     - Nach der Operation dürfen Sie sechs Stunden lang nichts essen.
-    - Vor der Operation sollen Sie sechs Stunden liegen.
+    - Nach dem Eingriff sollen Sie sechs Stunden lang liegen.
   keyTerms:
     - { lay: vor der Operation, tech: präoperativ }
     - { lay: nichts essen, tech: die Nahrungskarenz }
 - id: op-blase-voll
   direction: toTechnical
   patientText: Ich muss ganz dringend, aber seit der OP kommt kein Tropfen.
-  technicalText: Es besteht der Verdacht auf einen postoperativen Harnverhalt.
+  technicalText: Seit dem Eingriff hat er offenbar einen Harnverhalt.
   distractors:
     - Seit dem Eingriff besteht eine Dranginkontinenz.
-    - Seit dem Eingriff besteht eine ausgeprägte Polyurie.
+    - Postoperativ hat er offenbar eine Polyurie.
   keyTerms:
     - { lay: "müssen, aber nicht können", tech: der Harnverhalt }
 - id: op-spinale
@@ -31,7 +31,7 @@
   patientText: Die Galle haben sie mir rausgenommen, mit so kleinen Löchern im Bauch.
   technicalText: Sie hatte eine laparoskopische Cholezystektomie.
   distractors:
-    - Sie hatte eine laparoskopische Appendektomie.
+    - Bei ihr wurde eine laparoskopische Appendektomie durchgeführt.
     - Bei ihr wurde eine offene Cholezystektomie durchgeführt.
   keyTerms:
     - { lay: die Galle rausnehmen, tech: die Cholezystektomie }
@@ -39,9 +39,9 @@
 - id: op-tropf-daneben
   direction: toTechnical
   patientText: Der Tropf läuft daneben, meine Hand ist schon ganz dick und kalt.
-  technicalText: An der Hand hat sich ein Paravasat gebildet.
+  technicalText: Am Zugang an der Hand zeigt sich ein Paravasat.
   distractors:
-    - Am Zugang an der Hand zeigt sich eine Phlebitis.
+    - An der Hand hat sich eine Phlebitis entwickelt.
     - Am Zugang an der Hand zeigt sich eine Nachblutung.
   keyTerms:
     - { lay: der Tropf läuft daneben, tech: das Paravasat }
@@ -96,7 +96,7 @@
     - { lay: wo die Nadel war, tech: die Einstichstelle }
 - id: op-blutkonserve
   direction: toPatient
-  patientText: Sie bekommen heute zwei Beutel Spenderblut.
+  patientText: Wir geben Ihnen heute zwei Beutel Spenderblut.
   technicalText: Heute werden zwei Erythrozytenkonzentrate transfundiert.
   distractors:
     - Wir nehmen Ihnen heute zwei Röhrchen Blut ab.

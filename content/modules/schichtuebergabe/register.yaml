@@ -4,16 +4,16 @@
   technicalText: Der Patient gibt eine Tachykardie in Ruhe an.
   distractors:
     - Der Patient gibt eine Tachykardie bei Belastung an.
-    - Der Patient berichtet von Bradykardie in Ruhe.
+    - Der Patient gibt eine Bradykardie in Ruhe an.
   keyTerms:
     - { lay: das Herz rast, tech: die Tachykardie }
     - { lay: ohne Anstrengung, tech: in Ruhe }
 - id: schicht-magenspiegelung
   direction: toPatient
-  patientText: Von Ihrer Magenspiegelung haben wir noch kein Ergebnis.
+  patientText: Das Ergebnis der Magenspiegelung ist noch nicht da.
   technicalText: Der Befund der Gastroskopie steht aus.
   distractors:
-    - Das Ergebnis der Darmspiegelung ist noch nicht da.
+    - Von Ihrer Darmspiegelung fehlt noch das Ergebnis.
     - Das Ergebnis der Magenspiegelung ist nicht auffällig.
   keyTerms:
     - { lay: die Magenspiegelung, tech: die Gastroskopie }
@@ -51,10 +51,10 @@
 - id: schicht-druck-im-keller
   direction: toTechnical
   patientText: Morgens ist mein Blutdruck immer im Keller.
-  technicalText: Bei ihr besteht eine morgendliche Hypotonie.
+  technicalText: Sie neigt am Morgen zur Hypotonie.
   distractors:
     - Sie neigt morgens zur Hypertonie.
-    - Sie neigt morgens zu einer Hypoglykämie.
+    - Bei ihr besteht morgens oft eine Hyperglykämie.
   keyTerms:
     - { lay: Blutdruck im Keller, tech: die Hypotonie }
 - id: schicht-bilanz
@@ -79,9 +79,9 @@
 - id: schicht-herzultraschall
   direction: toTechnical
   patientText: Letzte Woche haben sie bei mir einen Ultraschall vom Herzen gemacht.
-  technicalText: Eine Echokardiografie erfolgte in der Vorwoche.
+  technicalText: In der Vorwoche wurde eine Echokardiografie durchgeführt.
   distractors:
-    - Letzte Woche wurde ein Langzeit-EKG durchgeführt.
+    - In der Vorwoche wurde ein Langzeit-EKG aufgezeichnet.
     - Letzte Woche wurde eine Koronarangiografie durchgeführt.
   keyTerms:
     - { lay: Ultraschall vom Herzen, tech: die Echokardiografie }
@@ -101,7 +101,7 @@
   technicalText: Der Puls ist bradykard und arrhythmisch.
   distractors:
     - Der Puls ist bradykard, dabei aber rhythmisch.
-    - Er ist tachykard und arrhythmisch.
+    - Er ist tachykard, dabei aber rhythmisch.
   keyTerms:
     - { lay: langsamer Puls, tech: bradykard }
     - { lay: aus dem Takt, tech: arrhythmisch }

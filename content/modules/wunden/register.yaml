@@ -4,7 +4,7 @@
   technicalText: An der Naht ist eine Dehiszenz entstanden.
   distractors:
     - An der Naht hat sich ein Abszess gebildet.
-    - Im Bereich der Naht hat sich eine Nekrose gebildet.
+    - Im Bereich der Naht ist eine Nekrose zu sehen.
   keyTerms:
     - { lay: die Naht ist aufgegangen, tech: die Dehiszenz }
 - id: wunde-neues-gewebe
@@ -95,3 +95,23 @@
   keyTerms:
     - { lay: wieder zu uns kommen, tech: die Wiedervorstellung }
     - { lay: die Fäden ziehen, tech: der Fadenzug }
+- id: wunde-beine-wickeln
+  direction: toPatient
+  patientText: Bevor Sie aufstehen, wickle ich Ihre Beine mit festen Binden.
+  technicalText: Vor der Mobilisation wird beidseits ein Kompressionsverband angelegt.
+  distractors:
+    - Nach dem Aufstehen wickle ich Ihre Beine mit festen Binden.
+    - Bevor Sie aufstehen, mache ich Ihnen kühlende Wadenwickel.
+  keyTerms:
+    - { lay: mit festen Binden wickeln, tech: der Kompressionsverband }
+    - { lay: rechts und links, tech: beidseits }
+- id: wunde-schramme
+  direction: toTechnical
+  patientText: Die Schramme am Knie ist trocken und kein bisschen entzündet.
+  technicalText: Die Schürfwunde am Knie ist reizlos und ohne Exsudat.
+  distractors:
+    - Die Platzwunde am Kniegelenk ist reizlos und trocken.
+    - Die Schürfwunde am Knie ist infiziert, jedoch ohne Exsudat.
+  keyTerms:
+    - { lay: die Schramme, tech: die Schürfwunde }
+    - { lay: nicht entzündet, tech: reizlos }
