@@ -21,7 +21,7 @@
 - id: notfall-blut-husten
   direction: toTechnical
   patientText: Beim Husten kam eben Blut mit hoch.
-  technicalText: Soeben ist eine Hämoptyse aufgetreten.
+  technicalText: Soeben ist es zu einer Hämoptyse gekommen.
   distractors:
     - Soeben ist eine Hämatemesis aufgetreten.
     - Die Patientin hatte soeben eine Hämaturie.

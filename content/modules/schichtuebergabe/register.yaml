@@ -79,10 +79,10 @@
 - id: schicht-herzultraschall
   direction: toTechnical
   patientText: Letzte Woche haben sie bei mir einen Ultraschall vom Herzen gemacht.
-  technicalText: In der Vorwoche wurde eine Echokardiografie durchgeführt.
+  technicalText: In der Vorwoche erfolgte eine Echokardiografie.
   distractors:
     - In der Vorwoche wurde ein Langzeit-EKG aufgezeichnet.
-    - Letzte Woche wurde eine Koronarangiografie durchgeführt.
+    - In der Vorwoche erfolgte eine Koronarangiografie.
   keyTerms:
     - { lay: Ultraschall vom Herzen, tech: die Echokardiografie }
 - id: schicht-nierenwert

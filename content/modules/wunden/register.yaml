@@ -50,7 +50,7 @@
 - id: wunde-eiter
   direction: toTechnical
   patientText: Da kommt Eiter raus, und drum herum ist alles ganz heiß.
-  technicalText: Das Exsudat ist purulent, die Wundumgebung überwärmt.
+  technicalText: Das Exsudat ist purulent und die Umgebung überwärmt.
   distractors:
     - Das Exsudat ist serös, die Wundumgebung überwärmt.
     - Das Sekret ist purulent, der Wundrand mazeriert.
