@@ -36,7 +36,7 @@ const uncached: RequestHandler = (_request, response, next) => {
   next();
 };
 
-function createApp(context: Context, middleware: RequestHandler[]): Express {
+export function createApp(context: Context, middleware: RequestHandler[] = []): Express {
   return (
     express()
       .disable('etag')

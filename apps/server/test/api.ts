@@ -45,6 +45,15 @@ export async function startApi(services = {}) {
     login: async (email, password = PASSWORD) =>
       deviceOf(apiUrl, await call('POST /auth/login', { email, password })),
 
+    /** How many of the device's two tokens the server takes. */
+    async workingTokens({ call: callSignedIn, refreshToken }) {
+      const answers = [
+        await callSignedIn('GET /entitlements'),
+        await call('POST /auth/refresh', { refreshToken }),
+      ];
+      return answers.filter(({ status }) => status === 200).length;
+    },
+
     async mailedCode(email) {
       await call('POST /auth/reset', { email });
       await context.background.settled();
