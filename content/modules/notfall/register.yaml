@@ -23,8 +23,8 @@
   patientText: Beim Husten kam eben Blut mit hoch.
   technicalText: Soeben ist es zu einer Hämoptyse gekommen.
   distractors:
-    - Soeben ist eine Hämatemesis aufgetreten.
-    - Die Patientin hatte soeben eine Hämaturie.
+    - Eben ist bei ihr eine Hämatemesis aufgetreten.
+    - Eben ist es zu einer Hämaturie gekommen.
   keyTerms:
     - { lay: Blut husten, tech: die Hämoptyse }
 - id: notfall-gerinnsel
