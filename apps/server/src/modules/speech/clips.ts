@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import type { Pronouncer } from './pronunciation';
 import { shortHash } from './short-hash';
 import { voiceOf, type Role, type Voice, type VoiceSettings } from './voices';
 
@@ -21,7 +22,7 @@ export interface Recording {
 
 export interface Speech {
   settings: VoiceSettings;
-  pronounce: (text: string) => string;
+  pronounce: Pronouncer;
   /** By `recordingNameOf`. */
   recordings: ReadonlyMap<string, Recording>;
 }
@@ -38,8 +39,8 @@ export function recordingNameOf({ item, part }: Utterance): string {
 /** The key follows from all that shapes the sound, so a clip can be cached for ever. */
 export function clipOf(utterance: Utterance, { settings, pronounce, recordings }: Speech): Clip {
   const recording = recordings.get(recordingNameOf(utterance));
-  const spoken = pronounce(utterance.text);
   const voice = voiceOf(settings, utterance.role);
+  const spoken = pronounce(utterance.text, voice.engine);
   const sound = recording ? [recording.hash, utterance.text] : [voice, spoken];
   const key = shortHash(JSON.stringify(sound), KEY_LENGTH);
   return { ...utterance, key, source: recording ?? { spoken, voice } };

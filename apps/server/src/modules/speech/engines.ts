@@ -19,7 +19,7 @@ const COMMANDS: Record<Engine, (order: Order) => Command> = {
     'python3',
     [
       ['-m', 'py_nanotts', '--voice', name, '--output', wavFile],
-      ['--pitch', pitch, '--speed', tempo, '--volume', PICO_VOLUME, '--', text.replace(/[<>]/g, ' ')],
+      ['--pitch', pitch, '--speed', tempo, '--volume', PICO_VOLUME, '--', text],
     ].flat(),
   ],
   'espeak-ng': ({ text, wavFile, name, pitch, tempo }) => [
