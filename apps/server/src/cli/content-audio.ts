@@ -1,10 +1,11 @@
 import { availableParallelism } from 'node:os';
-import { contentCommand, runContentCommand } from '../modules/authoring/content-command';
+import { contentCommand } from '../modules/authoring/content-command';
 import { refuseFaults } from '../modules/authoring/faults';
 import { readDraft } from '../modules/authoring/load-course';
 import { audioDirOf, type Clip } from '../modules/speech/clips';
 import { renderClip } from '../modules/speech/render-clip';
 import { updateAudio } from '../modules/speech/update-audio';
+import { runCommand } from './run-command';
 
 const PROGRESS_STEP = 50;
 
@@ -34,8 +35,8 @@ async function renderAudio({ dir, only }: { dir: string; only?: string[] }): Pro
   );
 }
 
-await runContentCommand(
-  contentCommand('content:audio', 'Renders the missing clips and removes the unused ones.')
-    .option('--only <id...>', 'render just these modules and cases, and remove nothing')
-    .action(renderAudio),
-);
+const command = contentCommand(
+  'content:audio',
+  'Renders the missing clips and removes the unused ones.',
+).option('--only <id...>', 'render just these modules and cases, and remove nothing');
+await runCommand(() => command.action(renderAudio).parseAsync());

@@ -1,9 +1,10 @@
-import { contentCommand, runContentCommand } from '../modules/authoring/content-command';
+import { contentCommand } from '../modules/authoring/content-command';
 import { refuseFaults } from '../modules/authoring/faults';
 import { flattenCourse } from '../modules/authoring/flatten-course';
 import { measureStandard } from '../modules/authoring/guessing/standard';
 import { clipFaults, readDraft } from '../modules/authoring/load-course';
 import { countLines, standardLines } from '../modules/authoring/report';
+import { runCommand } from './run-command';
 
 interface Options {
   dir: string;
@@ -23,9 +24,10 @@ async function check({ dir, only, verbose }: Options): Promise<void> {
   console.log('No faults.');
 }
 
-await runContentCommand(
-  contentCommand('content:check', 'Validates the course and prints its counts and guessing figures.')
-    .option('--only <id...>', 'check just these modules and cases, without their audio')
-    .option('--verbose', 'list the items behind each rule that is close to its limit or over it', false)
-    .action(check),
-);
+const command = contentCommand(
+  'content:check',
+  'Validates the course and prints its counts and guessing figures.',
+)
+  .option('--only <id...>', 'check just these modules and cases, without their audio')
+  .option('--verbose', 'list the items behind each rule that is close to its limit or over it', false);
+await runCommand(() => command.action(check).parseAsync());
