@@ -116,7 +116,7 @@
   example: Die Tochter hat heute Nacht von ihrer Mutter Abschied genommen.
   participle: genommen
   distractors:
-    - { verb: sagen, phrase: Gute Nacht sagen }
+    - { verb: grüßen, phrase: die Besucher grüßen }
     - { verb: machen, phrase: einen Besuch machen }
     - { verb: leisten, phrase: Beistand leisten }
 - id: im-sterben-liegen
@@ -161,7 +161,7 @@
   participle: geklärt
   distractors:
     - { verb: reinigen, phrase: die Brille reinigen }
-    - { verb: aufräumen, phrase: das Zimmer aufräumen }
+    - { verb: abräumen, phrase: den Tisch abräumen }
     - { verb: lüften, phrase: den Flur lüften }
 - id: beschwerde-einreichen
   noun: Beschwerde

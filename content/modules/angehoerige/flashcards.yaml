@@ -146,7 +146,7 @@
   article: der
   plural: Betreuer
   definition: Person, die im Auftrag des Gerichts wichtige Dinge für einen Erwachsenen regelt.
-  synonyms: [Vertreter vom Gericht, rechtlicher Vertreter]
+  synonyms: [gesetzlicher Vertreter, rechtlicher Vertreter]
   example: Der Betreuer kommt morgen und unterschreibt den Heimvertrag.
 - id: betreuungsgericht
   term: Betreuungsgericht
@@ -158,7 +158,7 @@
 - id: selbstbestimmung
   term: Selbstbestimmung
   article: die
-  definition: Das Recht, über das eigene Leben und den eigenen Körper zu entscheiden.
+  definition: Man entscheidet frei über das eigene Leben und den eigenen Körper.
   synonyms: [eigener Wille, Autonomie]
   example: Auch Menschen mit Demenz haben ein Recht auf Selbstbestimmung.
 - id: fixierung

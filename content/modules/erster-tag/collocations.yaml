@@ -205,7 +205,7 @@
   participle: eingesprungen
   distractors:
     - { verb: aufspringen, phrase: vor Schreck vom Stuhl aufspringen }
-    - { verb: einfallen, phrase: jemandem plötzlich wieder einfallen }
+    - { verb: ausfallen, phrase: wegen Krankheit ausfallen }
     - { verb: nachfüllen, phrase: die Seife nachfüllen }
 - id: akku-aufladen
   noun: Akku

@@ -95,7 +95,7 @@
   example: Durch die Bereichspflege kenne ich meine zehn Patienten gut.
 - id: zustaendig
   term: zuständig
-  definition: So ist jemand, zu dessen Aufgaben eine Sache oder eine Person gehört.
+  definition: So ist jemand, der sich um eine bestimmte Aufgabe oder Person kümmern muss.
   synonyms: [für jemanden da, verantwortlich]
   example: Wer ist heute für Zimmer vier zuständig?
 - id: dienstzimmer
@@ -294,7 +294,7 @@
   term: Erreger
   article: der
   plural: Erreger
-  definition: Bakterium, Virus oder Pilz, wovon man krank werden kann.
+  definition: Etwas sehr Kleines, das krank machen kann, zum Beispiel ein Bakterium oder ein Virus.
   synonyms: [Keim, Krankheitskeim]
   example: Das Labor hat den Erreger im Urin gefunden.
 - id: abwurfbehaelter
@@ -328,7 +328,7 @@
   example: Saubere Hände verhindern viele nosokomiale Infektionen.
 - id: infektioes
   term: infektiös
-  definition: So ist jemand oder etwas, von dem andere eine Krankheit bekommen können.
+  definition: So ist jemand, der eine Krankheit an andere weitergeben kann.
   synonyms: [ansteckend]
   example: Der Patient ist auch nach dem Durchfall noch infektiös.
 - id: entsorgen
@@ -353,7 +353,7 @@
   term: Nierenschale
   article: die
   plural: Nierenschalen
-  definition: Kleines gebogenes Gefäß aus Pappe oder Metall.
+  definition: Kleines gebogenes Gefäß aus Pappe oder Metall, zum Beispiel zum Ausspucken.
   synonyms: [Spuckschale, Brechschale]
   example: Falls Ihnen übel wird, steht hier eine Nierenschale.
 - id: waeschesack

@@ -258,7 +258,7 @@
   term: Bettkante
   article: die
   plural: Bettkanten
-  definition: Seite der Matratze, auf der man vor dem Aufstehen sitzt.
+  definition: Rand der Matratze, auf dem man vor dem Aufstehen sitzt.
   synonyms: [Bettrand]
   example: Herr Abara hat an der Bettkante gefrühstückt.
 - id: rollator
@@ -279,7 +279,7 @@
   term: Unterarmgehstütze
   article: die
   plural: Unterarmgehstützen
-  definition: Stock mit Griff und Halt für den Arm, der ein krankes Bein schont.
+  definition: Stock mit Griff und Halt für den Arm. Damit schont man ein krankes Bein.
   synonyms: [Krücke, Gehstütze]
   example: Er geht an zwei Unterarmgehstützen sicher über den Flur.
 - id: rutschbrett
@@ -331,7 +331,7 @@
   article: die
   definition: Man hilft nur so viel wie nötig, damit der Mensch möglichst viel selbst tut.
   synonyms: [Hilfe zur Selbsthilfe]
-  example: Aktivierende Pflege braucht Zeit, hält aber selbstständig.
+  example: Aktivierende Pflege braucht Zeit, erhält aber die Selbstständigkeit.
 - id: dekubitusprophylaxe
   term: Dekubitusprophylaxe
   article: die

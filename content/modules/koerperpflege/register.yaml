@@ -30,7 +30,7 @@
 - id: koerper-intertrigo
   direction: toTechnical
   patientText: In der Falte zwischen Bauch und Bein ist alles rot und nass.
-  technicalText: In der Leiste zeigen sich Zeichen einer Intertrigo.
+  technicalText: In der Leiste finden sich Zeichen einer Intertrigo.
   distractors:
     - Es besteht der Verdacht auf eine Intertrigo der Axilla.
     - Es besteht der Verdacht auf ein Leistenhämatom.
@@ -48,13 +48,13 @@
     - { lay: krumm und steif, tech: die Beugekontraktur }
 - id: koerper-fersen
   direction: toPatient
-  patientText: Ich lege ein Kissen unter Ihre Waden, damit die Hacken in der Luft sind.
+  patientText: Ich lege ein Kissen unter Ihre Waden, damit die Fersen in der Luft sind.
   technicalText: Die Fersen werden beidseits freigelagert.
   distractors:
-    - Ich schiebe Ihnen ein Polster unter die Hacken, dann liegen sie weich.
+    - Ich schiebe Ihnen ein Polster unter die Fersen, dann liegen sie weich.
     - Ich nehme Ihnen die Decke von den Zehen, dann liegen sie frei.
   keyTerms:
-    - { lay: Hacke, tech: die Ferse }
+    - { lay: rechts und links, tech: beidseits }
     - { lay: in der Luft liegen, tech: die Freilagerung }
 - id: koerper-gehstuetzen
   direction: toTechnical

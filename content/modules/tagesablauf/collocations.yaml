@@ -17,7 +17,7 @@
   example: Wir haben das Bett heute Nacht zweimal frisch bezogen.
   participle: bezogen
   distractors:
-    - { verb: anziehen, phrase: ein Nachthemd anziehen }
+    - { verb: ankleiden, phrase: eine Patientin ankleiden }
     - { verb: verbinden, phrase: eine Wunde verbinden }
     - { verb: wickeln, phrase: die Beine wickeln }
 - id: kopfteil-hochstellen
@@ -205,7 +205,7 @@
   participle: angeregt
   distractors:
     - { verb: aufregen, phrase: sich über den Lärm aufregen }
-    - { verb: öffnen, phrase: den Mund öffnen }
+    - { verb: einschalten, phrase: das Nachtlicht einschalten }
     - { verb: motivieren, phrase: zum Trinken motivieren }
 - id: ruecksicht-nehmen
   noun: Rücksicht

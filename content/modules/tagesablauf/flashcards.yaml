@@ -11,7 +11,7 @@
   plural: Nachttische
   definition: Kleiner Schrank auf Rollen neben dem Bett.
   synonyms: [Schränkchen am Bett, Nachtschrank]
-  example: Ihre Brille liegt in der Schublade vom Nachttisch.
+  example: Ihre Brille liegt im Nachttisch, in der oberen Schublade.
 - id: pflegebett
   term: Pflegebett
   article: das
@@ -154,7 +154,7 @@
   plural: Bestecke
   definition: Das Werkzeug, mit dem man am Tisch isst.
   synonyms: [Messer und Gabel]
-  example: Mit dem dicken Besteck kann er wieder allein essen.
+  example: Sein Besteck hat dicke Griffe, so kann er wieder allein essen.
 - id: portion
   term: Portion
   article: die
@@ -197,7 +197,7 @@
 - id: trinknahrung
   term: Trinknahrung
   article: die
-  definition: Flüssiges Essen in kleinen Flaschen mit vielen Kalorien.
+  definition: Flüssiges Essen mit vielen Kalorien, meist in kleinen Flaschen.
   synonyms: [Astronautenkost, Zusatznahrung]
   example: Gekühlt schmeckt ihm die Trinknahrung besser.
 - id: diaetassistentin
@@ -229,7 +229,7 @@
   example: Wer ballaststoffreich isst, muss auch genug trinken.
 - id: eiweissreich
   term: eiweißreich
-  definition: Mit viel von dem Stoff aus Quark, Fisch und Bohnen, der Muskeln aufbaut.
+  definition: So ist Essen, das gut für die Muskeln ist, zum Beispiel Quark, Fisch und Bohnen.
   synonyms: [mit viel Eiweiß, proteinreich]
   example: Damit die Wunde heilt, bekommt er eiweißreiche Kost.
 - id: schnabelbecher

@@ -96,8 +96,8 @@
   patientText: Ich merke gar nicht, dass ich trinken müsste. Zwei Tassen am Tag, mehr wird es nicht.
   technicalText: Geringe Trinkmenge bei vermindertem Durstgefühl.
   distractors:
-    - Geringe Trinkmenge trotz starkem Durstgefühl.
-    - Ausreichende Flüssigkeitszufuhr trotz starkem Schwitzen.
+    - Geringe Trinkmenge trotz starken Durstgefühls.
+    - Ausreichende Flüssigkeitszufuhr trotz starken Schwitzens.
   keyTerms:
     - { lay: keinen Durst merken, tech: das verminderte Durstgefühl }
     - { lay: wenig trinken, tech: die geringe Trinkmenge }

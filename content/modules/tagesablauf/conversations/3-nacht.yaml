@@ -36,7 +36,7 @@ turns:
   - id: laerm
     topic: Lärm
     task: Reagieren Sie auf sein Problem.
-    partnerLine: Hören Sie doch mal, mein Nachbar! Der sägt einen ganzen Wald ab. Das Licht vom Flur stört mich dagegen gar nicht.
+    partnerLine: Das Licht vom Flur stört mich ja gar nicht. Aber hören Sie doch mal, mein Nachbar! Der sägt einen ganzen Wald ab.
     options:
       - id: a
         text: Ja, er schnarcht wirklich laut. Soll ich Ihnen für die Nacht Ohrstöpsel bringen?
