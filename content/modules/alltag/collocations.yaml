@@ -94,7 +94,7 @@
   example: Frau Hoang hat zuletzt um 16 Uhr Wasser gelassen.
   participle: gelassen
   distractors:
-    - { verb: legen, phrase: einen Blasenkatheter legen }
+    - { verb: erledigen, phrase: sein Geschäft erledigen }
     - { verb: gehen, phrase: zur Toilette gehen }
     - { verb: verrichten, phrase: die Notdurft verrichten }
 - id: stuhlgang-haben

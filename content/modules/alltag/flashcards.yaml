@@ -116,13 +116,13 @@
 - id: defaekation
   term: Defäkation
   article: die
-  definition: Der Darm wird leer gemacht, normalerweise auf der Toilette.
+  definition: Der Darm entleert sich. Für den Urin benutzt man dieses Wort nicht.
   synonyms: [Stuhlgang, großes Geschäft]
   example: Er gibt Schmerzen bei der Defäkation an.
 - id: harninkontinenz
   term: Harninkontinenz
   article: die
-  definition: Man verliert Urin, ohne es zu wollen.
+  definition: Man verliert Urin, ohne es zu wollen. Das Wort gilt für alle Formen und Ursachen.
   synonyms: [schwache Blase, Blasenschwäche]
   example: Wegen ihrer Harninkontinenz geht sie kaum noch aus dem Haus.
 - id: belastungsinkontinenz

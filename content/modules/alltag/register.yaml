@@ -54,7 +54,7 @@
   technicalText: Der Patient soll Entzugssymptome melden.
   distractors:
     - Sagen Sie uns, wenn Sie wieder Alkohol getrunken haben.
-    - Melden Sie sich, wenn Sie vom Antibiotikum Ausschlag bekommen.
+    - Melden Sie sich, wenn Sie Fieber oder Schüttelfrost bekommen.
   keyTerms:
     - { lay: Zittern und Schwitzen ohne Alkohol, tech: die Entzugssymptome }
 - id: alltag-stufen
@@ -101,7 +101,7 @@
   technicalText: Hilfebedarf beim Duschen, Ankleiden ohne Hilfe.
   distractors:
     - Hilfebedarf beim Ankleiden, sie duscht selbstständig.
-    - Sie duscht und kleidet sich selbstständig.
+    - Sie duscht und kleidet sich selbstständig an.
   keyTerms:
     - { lay: jemand muss mit anfassen, tech: der Hilfebedarf }
 - id: alltag-oft-muessen

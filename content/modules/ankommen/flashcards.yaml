@@ -29,7 +29,7 @@
   term: Aufnahmegrund
   article: der
   plural: Aufnahmegründe
-  definition: Das Problem, wegen dem jemand ins Krankenhaus kommt.
+  definition: Das Problem, mit dem jemand ins Krankenhaus kommt.
   synonyms: [warum Sie hier sind, Aufnahmeanlass]
   example: Aufnahmegrund ist hohes Fieber seit drei Tagen.
 - id: einweisung
@@ -325,7 +325,7 @@
   term: Harnwegsinfekt
   article: der
   plural: Harnwegsinfekte
-  definition: Bakterien machen eine Entzündung dort, wo der Urin fließt, meist in der Blase.
+  definition: Die Wege, durch die der Urin fließt, sind durch Bakterien entzündet.
   synonyms: [Blasenentzündung, HWI]
   example: Das ist schon ihr dritter Harnwegsinfekt in diesem Jahr.
 - id: cholelithiasis

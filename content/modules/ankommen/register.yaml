@@ -81,7 +81,7 @@
   patientText: Bitte husten Sie morgen früh etwas Schleim in den Becher.
   technicalText: Morgen früh bitte eine Sputumprobe gewinnen.
   distractors:
-    - Bitte geben Sie uns morgen früh etwas Urin in diesem Becher.
+    - Bitte geben Sie morgen früh etwas Urin in diesem Becher ab.
     - Bitte geben Sie morgen früh etwas Speichel in den Becher.
   keyTerms:
     - { lay: Schleim beim Husten, tech: das Sputum }

@@ -14,7 +14,7 @@
 - id: bedarfsmedikation
   term: Bedarfsmedikation
   article: die
-  definition: Mittel, die der Arzt nur für bestimmte Beschwerden erlaubt hat.
+  definition: Der Arzt hat diese Mittel angeordnet, aber man bekommt sie nur bei Beschwerden.
   synonyms: [Mittel für alle Fälle, Bedarf]
   example: In der Nacht hat er keine Bedarfsmedikation gebraucht.
 - id: selbstmedikation
@@ -79,7 +79,7 @@
   example: Sein Magengeschwür ist eine Kontraindikation für Ibuprofen.
 - id: sublingual
   term: sublingual
-  definition: Das Mittel wird nicht geschluckt, sondern wirkt unter der Zunge.
+  definition: Das Mittel wird nicht geschluckt, sondern kommt unter der Zunge ins Blut.
   synonyms: [unter die Zunge]
   example: Sie hat nach Anordnung einen Hub Nitrospray sublingual bekommen.
 - id: packungsbeilage
@@ -152,7 +152,7 @@
   term: Salbe
   article: die
   plural: Salben
-  definition: Ein weiches, fettes Mittel, das man auf die Haut streicht.
+  definition: Ein weiches, fettiges Mittel, das man auf die Haut streicht.
   synonyms: [etwas zum Einreiben, Creme]
   example: Die Salbe wird zweimal täglich dünn aufgetragen.
 - id: intravenoes
@@ -190,7 +190,7 @@
   example: Für jede Injektion wählen wir eine andere Stelle.
 - id: intramuskulaer
   term: intramuskulär
-  definition: Mit der Spritze tief ins Fleisch, zum Beispiel am Oberarm.
+  definition: Mit der Spritze tief in einen Muskel, zum Beispiel am Oberarm.
   synonyms: [in den Muskel, i. m.]
   example: Vitamin B12 bekommt sie einmal im Monat intramuskulär.
 - id: bruchkerbe
@@ -230,7 +230,7 @@
   term: Antihypertensivum
   article: das
   plural: Antihypertensiva
-  definition: Ein Mittel, das zu hohen Blutdruck senkt.
+  definition: So heißt jedes Mittel gegen zu hohen Blutdruck, egal wie es wirkt.
   synonyms: [Blutdrucktablette, Blutdrucksenker]
   example: Seit er das neue Antihypertensivum nimmt, ist ihm oft schwindelig.
 - id: betablocker
@@ -277,7 +277,7 @@
   term: Hypnotikum
   article: das
   plural: Hypnotika
-  definition: Ein Mittel für Menschen, die nachts wach liegen.
+  definition: Ein Mittel, das nur zum Einschlafen oder Durchschlafen gedacht ist.
   synonyms: [Schlaftablette, Schlafmittel]
   example: Zu Hause nimmt er seit Jahren jeden Abend ein Hypnotikum.
 - id: antidepressivum
@@ -345,7 +345,7 @@
   plural: Allergene
   definition: Ein Stoff, gegen den sich der Körper zu stark wehrt, zum Beispiel Pollen oder Latex.
   synonyms: [worauf man allergisch ist, Allergieauslöser]
-  example: Die Küche weiß, dass sie das Allergen Erdnuss meiden muss.
+  example: Als Allergen ist bei ihr Erdnuss bekannt, die Küche weiß Bescheid.
 - id: allergiepass
   term: Allergiepass
   article: der
@@ -357,7 +357,7 @@
   term: Unverträglichkeit
   article: die
   plural: Unverträglichkeiten
-  definition: Ein Essen oder ein Mittel macht Beschwerden, auch ohne Allergie.
+  definition: Ein Lebensmittel oder Medikament macht Beschwerden, aber es ist keine Allergie.
   synonyms: [das bekommt mir nicht, Intoleranz]
   example: Wegen einer Unverträglichkeit trinkt sie keine Milch.
 - id: moersern

@@ -14,7 +14,7 @@
   technicalText: Antikoagulans einmal täglich abends subkutan.
   distractors:
     - Den Blutverdünner bekommen Sie jeden Abend in die Vene.
-    - Das Zuckermittel bekommen Sie jeden Abend als Spritze in den Bauch.
+    - Das Mittel gegen Zucker bekommen Sie jeden Abend als Bauchspritze.
   keyTerms:
     - { lay: Blutverdünner, tech: das Antikoagulans }
     - { lay: unter die Haut, tech: subkutan }

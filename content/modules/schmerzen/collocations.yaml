@@ -102,7 +102,7 @@
   correctVerb: überprüfen
   phrase: die Wirkung überprüfen
   cue: später fragen, ob das Mittel geholfen hat
-  example: Nach 30 Minuten habe ich die Wirkung überprüft, sie lag bei NRS 3.
+  example: Nach 30 Minuten habe ich die Wirkung überprüft, der Schmerz lag bei NRS 3.
   participle: überprüft
   distractors:
     - { verb: überreichen, phrase: den Arztbrief überreichen }
@@ -184,7 +184,7 @@
   distractors:
     - { verb: hochziehen, phrase: die Hose hochziehen }
     - { verb: verabreichen, phrase: die Tropfen verabreichen }
-    - { verb: zurückziehen, phrase: die Kanüle zurückziehen }
+    - { verb: zuführen, phrase: Flüssigkeit zuführen }
 - id: zeitabstand-einhalten
   noun: Zeitabstand
   correctVerb: einhalten

@@ -2,7 +2,7 @@
   term: Schmerzskala
   article: die
   plural: Schmerzskalen
-  definition: Zahlen, Wörter oder Gesichter, mit denen man zeigt, wie sehr etwas wehtut.
+  definition: So heißt jedes Hilfsmittel zum Messen von Schmerzen, auch eines mit Wörtern oder Gesichtern.
   synonyms: [Schmerzlineal, Schmerzschieber]
   example: Mit der Schmerzskala aus Gesichtern kommt sie besser zurecht.
 - id: numerische-rangskala
@@ -14,14 +14,14 @@
 - id: schmerzintensitaet
   term: Schmerzintensität
   article: die
-  definition: Sie sagt, ob etwas nur wenig oder sehr wehtut.
+  definition: Wie sehr etwas wehtut, also nur leicht oder ganz stark.
   synonyms: [wie stark es wehtut, Schmerzstärke]
   example: Die Schmerzintensität ist von 7 auf 3 gesunken.
 - id: schmerzqualitaet
   term: Schmerzqualität
   article: die
   plural: Schmerzqualitäten
-  definition: Sie sagt, ob es zum Beispiel sticht, brennt oder drückt.
+  definition: Auf welche Art etwas wehtut, also ob es sticht, brennt oder drückt.
   synonyms: [wie es sich anfühlt, Art des Schmerzes]
   example: Die Schmerzqualität notiere ich in den Worten der Patientin.
 - id: lokalisation
@@ -190,7 +190,7 @@
   example: Seit er das Statin nimmt, klagt er über Myalgien.
 - id: ziehend
   term: ziehend
-  definition: So fühlt sich ein Schmerz an, bei dem etwas innen zu spannen scheint.
+  definition: So fühlt sich ein Schmerz an, wenn es innen spannt wie ein Gummiband.
   synonyms: [es zieht, reißend]
   example: Die Schmerzen in der Leiste sind eher ziehend als stechend.
 - id: arthralgie
@@ -340,7 +340,7 @@
   term: Betäubungsmittel
   article: das
   plural: Betäubungsmittel
-  definition: Ein Medikament, das nach dem Gesetz eingeschlossen und genau gezählt werden muss.
+  definition: So nennt das Gesetz jedes Medikament, das man einschließen und genau zählen muss.
   synonyms: [Mittel aus dem Tresor, BtM]
   example: Jedes Betäubungsmittel tragen wir gleich nach der Entnahme ins Buch ein.
 - id: abklingen

@@ -33,7 +33,7 @@
   technicalText: Kontusion der Schulter, Fraktur ausgeschlossen.
   distractors:
     - Ihre Schulter ist ausgerenkt, aber gebrochen ist nichts.
-    - Ihre Schulter ist gebrochen, aber zum Glück nicht ausgerenkt.
+    - Ihre Schulter ist leider gebrochen, aber nicht ausgerenkt.
   keyTerms:
     - { lay: Prellung, tech: die Kontusion }
     - { lay: nichts gebrochen, tech: Fraktur ausgeschlossen }
@@ -78,7 +78,7 @@
     - { lay: mehr geht heute nicht, tech: die Tageshöchstdosis }
 - id: schmerz-hexenschuss
   direction: toTechnical
-  patientText: Beim Bücken ist es mir ins Kreuz geschossen. In den Beinen merke ich nichts.
+  patientText: Beim Bücken ist es mir ins Kreuz geschossen. In die Beine zieht es nicht.
   technicalText: Akute Lumbago ohne Ausstrahlung.
   distractors:
     - Akute Ischialgie mit Ausstrahlung ins Bein.

@@ -83,7 +83,7 @@ turns:
         tip: „Meläna“ versteht nur das Team. Sagen Sie „schwarzer Stuhl“.
   - id: trinken
     topic: Trinkmenge
-    task: Sichern Sie die Angabe zum Trinken.
+    task: Wiederholen Sie die Trinkmenge.
     partnerLine: Der Stuhl war hellbraun und dünn wie Wasser. Ich habe ihm heute eine ganze Kanne Tee gekocht, aber nach einem Glas war Schluss.
     options:
       - id: a

@@ -4,7 +4,7 @@ partner: colleague
 speaker: { name: Dr. Farahani, role: Stationsärztin, picture: woman-health-worker-medium, voice: woman }
 scenario: Frau Gottschalk ist heute aus dem Pflegeheim gekommen. Sie haben ihren Medikationsplan mit den Anordnungen der Notaufnahme abgeglichen und Unterschiede gefunden. Im Dienstzimmer treffen Sie die Stationsärztin.
 facts:
-  - { label: Patientin, text: "Irma Gottschalk, 86 Jahre, Zimmer 9, Harnwegsinfekt" }
+  - { label: Patientin, text: "Irma Gottschalk, 86 Jahre, Zimmer 9, Harnwegsinfekt, bisher ohne Fieber" }
   - { label: Antibiotikum, text: "Amoxicillin (ein Penicillin) für 14 Uhr angeordnet, noch nicht gegeben" }
   - { label: Allergiepass, text: "Penicillin, 2019 Quaddeln und Luftnot" }
   - { label: Torasemid, text: "Im Heim 5 mg morgens, in unserer Kurve 50 mg morgens" }
@@ -59,7 +59,7 @@ turns:
         fault: misheard
         mark: Ikterus und Dysurie
         reaction: Das wäre ungewöhnlich. Lesen Sie bitte noch einmal nach.
-        tip: Die Wörter klingen nur ähnlich. Quaddeln heißen „Urtikaria“, Luftnot heißt „Dyspnoe“.
+        tip: Sie haben die Fachwörter verwechselt. Quaddeln heißen „Urtikaria“, Luftnot heißt „Dyspnoe“.
   - id: gabe
     topic: Erste Gabe
     task: Sagen Sie, ob sie das Mittel schon bekommen hat.
@@ -135,7 +135,7 @@ turns:
   - id: retard
     topic: Retardtablette
     task: Schildern Sie das Problem mit dem Metoprolol.
-    partnerLine: Hier stehen ja fünfzig! Das ist ein Tippfehler, ich ändere es auf fünf. Kommt sie denn mit dem Einnehmen zurecht?
+    partnerLine: Fünfzig Milligramm sind zu viel. Das ist ein Tippfehler, ich ändere es auf fünf. Kommt sie denn mit dem Einnehmen zurecht?
     options:
       - id: a
         text: Große Tabletten zerkaut sie. Gibt es das Metoprolol als kleinere Retardtablette?
@@ -207,7 +207,7 @@ turns:
   - id: fieber
     topic: Neuer Bedarf
     task: Wiederholen Sie die neue Bedarfsmedikation.
-    partnerLine: Die Tropfen übernehme ich. Dazu bei Fieber ab 38,5 °C Paracetamol, 500 mg als Suppositorium, höchstens viermal am Tag.
+    partnerLine: Das übernehme ich aus ihrem Plan. Dazu bei Fieber ab 38,5 °C Paracetamol, 500 mg als Suppositorium, höchstens viermal am Tag.
     options:
       - id: a
         text: Ab 38,5 °C gebe ich ihr 500 mg Paracetamol rektal, und das maximal viermal am Tag.
