@@ -113,7 +113,7 @@
   correctVerb: abgeben
   phrase: einen Schock abgeben
   cue: am Defibrillator die Taste für den Stromstoß drücken
-  example: Bis das Team kam, haben wir einen Schock abgegeben.
+  example: Nach der ersten Analyse haben wir einen Schock abgegeben.
   participle: abgegeben
   distractors:
     - { verb: aufgeben, phrase: eine Bestellung aufgeben }

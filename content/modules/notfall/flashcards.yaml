@@ -134,7 +134,7 @@
   plural: Blutgasanalysen
   definition: Schneller Test auf Sauerstoff, Kohlendioxid und Säure im Körper
   synonyms: [Bluttest für die Atmung, BGA]
-  example: Bring die Blutgasanalyse bitte sofort ins Labor.
+  example: Bring die Probe für die Blutgasanalyse bitte sofort ins Labor.
 - id: troponin
   term: Troponin
   article: das
@@ -191,7 +191,7 @@
   plural: Lungenödeme
   definition: Flüssigkeit füllt die Lungenbläschen, oft bei schwachem Herzen
   synonyms: [Wasser in der Lunge]
-  example: Mit einem Lungenödem soll er aufrecht sitzen.
+  example: Wegen des Lungenödems soll er aufrecht sitzen.
 - id: pneumothorax
   term: Pneumothorax
   article: der
@@ -218,7 +218,7 @@
   example: Er kommt mit Verdacht auf ein akutes Koronarsyndrom.
 - id: retrosternal
   term: retrosternal
-  definition: In der Mitte der Brust, tief unter dem flachen Knochen
+  definition: Hinter dem flachen Knochen in der Mitte der Brust
   synonyms: [hinter dem Brustbein]
   example: Sie gibt retrosternal ein starkes Brennen an.
 - id: blutdruckkrise
@@ -331,7 +331,7 @@
   article: die
   definition: Leichte Verletzung des Gehirns nach einem Schlag auf den Kopf
   synonyms: [Gehirnerschütterung]
-  example: Mit der Commotio wird sie 24 Stunden überwacht.
+  example: Wegen der Commotio wird sie 24 Stunden überwacht.
 - id: sturzprotokoll
   term: Sturzprotokoll
   article: das

@@ -106,7 +106,7 @@
   participle: verschoben
   distractors:
     - { verb: verstellen, phrase: das Kopfteil verstellen }
-    - { verb: verspäten, phrase: sich zum Dienst verspäten }
+    - { verb: verspäten, phrase: sich um zehn Minuten verspäten }
     - { verb: weiterleiten, phrase: einen Anruf weiterleiten }
 - id: eingriff-vornehmen
   noun: Eingriff
@@ -145,7 +145,7 @@
   noun: Sekret
   correctVerb: fördern
   phrase: Sekret fördern
-  cue: Das tut eine Drainage, wenn etwas in die Flasche läuft.
+  cue: was eine Drainage tut, wenn etwas in die Flasche läuft
   example: Die Drainage hat über Nacht 60 ml Sekret gefördert.
   participle: gefördert
   distractors:
@@ -183,7 +183,7 @@
   participle: eingestellt
   distractors:
     - { verb: einlegen, phrase: eine Spritze in die Pumpe einlegen }
-    - { verb: ausstellen, phrase: eine Bescheinigung ausstellen }
+    - { verb: bestellen, phrase: Medikamente bestellen }
     - { verb: einreiben, phrase: den Rücken einreiben }
 - id: infusionssystem-entlueften
   noun: Infusionssystem

@@ -302,14 +302,14 @@
   plural: Nachblutungen
   definition: Aus einer schon versorgten Wunde kommt wieder Blut
   synonyms: [erneutes Bluten]
-  example: Die volle Flasche spricht für eine Nachblutung.
+  example: So viel frisches Blut in der Drainage spricht für eine Nachblutung.
 - id: haematom
   term: Hämatom
   article: das
   plural: Hämatome
   definition: Blut, das sich unter der Haut oder im Gewebe gesammelt hat
   synonyms: [blauer Fleck, Bluterguss]
-  example: Ich habe den Rand vom Hämatom mit einem Stift markiert.
+  example: Ich habe den Rand des Hämatoms mit einem Stift markiert.
 - id: harnverhalt
   term: Harnverhalt
   article: der

@@ -29,7 +29,7 @@
   participle: getastet
   distractors:
     - { verb: berühren, phrase: die Schulter berühren }
-    - { verb: greifen, phrase: nach dem Bettbügel greifen }
+    - { verb: abklopfen, phrase: den Rücken abklopfen }
     - { verb: fassen, phrase: Vertrauen fassen }
 - id: atemzuege-zaehlen
   noun: Atemzüge
@@ -105,7 +105,7 @@
   example: Die Werte von 12 Uhr habe ich in die Kurve eingetragen.
   participle: eingetragen
   distractors:
-    - { verb: auftragen, phrase: eine Creme auftragen }
+    - { verb: ertragen, phrase: Schmerzen ertragen }
     - { verb: beschreiben, phrase: den Schmerz beschreiben }
     - { verb: ausfüllen, phrase: ein Formular ausfüllen }
 - id: massnahme-abzeichnen
@@ -138,7 +138,7 @@
   example: Frau Kuhn hat gegen Abend Fieber entwickelt.
   participle: entwickelt
   distractors:
-    - { verb: aufbauen, phrase: Muskeln aufbauen }
+    - { verb: erkranken, phrase: an einer Pneumonie erkranken }
     - { verb: einlagern, phrase: Wasser einlagern }
     - { verb: aufnehmen, phrase: Flüssigkeit aufnehmen }
 - id: befund-abwarten

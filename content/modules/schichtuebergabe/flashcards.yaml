@@ -240,7 +240,7 @@
   term: Laborwert
   article: der
   plural: Laborwerte
-  definition: Zahl aus einer Untersuchung von Blut oder Urin
+  definition: Allgemeines Wort für jede Zahl aus einer Untersuchung von Blut oder Urin
   synonyms: [Blutwert]
   example: Ein Laborwert war so hoch, dass das Labor angerufen hat.
 - id: blutbild
@@ -312,7 +312,7 @@
   term: Sonografie
   article: die
   plural: Sonografien
-  definition: Untersuchung mit Gel und Schallwellen, die Organe auf einem Bildschirm zeigt
+  definition: Untersuchung mit Gel und Schallwellen, die zum Beispiel Leber und Nieren zeigt
   synonyms: [Ultraschall, Sono]
   example: In der Sonografie waren Gallensteine zu sehen.
 - id: roentgen-thorax

@@ -24,7 +24,7 @@
   technicalText: Er ist somnolent, auf Ansprache jedoch erweckbar.
   distractors:
     - Er ist soporös und reagiert nur auf starke Schmerzreize.
-    - Er ist wach und reagiert auf Reize desorientiert.
+    - Er ist wach und reagiert sofort, ist aber desorientiert.
   keyTerms:
     - { lay: dauernd einnicken, tech: somnolent }
     - { lay: wenn man ihn ruft, tech: auf Ansprache }
@@ -107,10 +107,10 @@
     - { lay: aus dem Takt, tech: arrhythmisch }
 - id: schicht-konsil
   direction: toPatient
-  patientText: Wir haben einen Herzspezialisten gebeten, Sie anzusehen.
+  patientText: Wir haben einen Herzspezialisten gebeten, Sie zu untersuchen.
   technicalText: Ein kardiologisches Konsil ist angemeldet.
   distractors:
     - Wir haben für Sie ein Bett auf der Herzstation angemeldet.
     - Wir haben für Sie einen Besuch vom Lungenfacharzt angemeldet.
   keyTerms:
-    - { lay: ein Spezialist sieht Sie an, tech: das Konsil }
+    - { lay: ein Spezialist untersucht Sie, tech: das Konsil }

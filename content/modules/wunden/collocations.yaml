@@ -7,7 +7,7 @@
   participle: gewechselt
   distractors:
     - { verb: umziehen, phrase: sich vor dem Dienst umziehen }
-    - { verb: umstellen, phrase: die Ernährung umstellen }
+    - { verb: umlagern, phrase: eine Bewohnerin umlagern }
     - { verb: ableiten, phrase: den Urin ableiten }
 - id: wunde-spuelen
   noun: Wunde
@@ -83,7 +83,7 @@
   example: Die Chirurgin hat die Nekrosen mit dem Skalpell abgetragen.
   participle: abgetragen
   distractors:
-    - { verb: absetzen, phrase: das Kortison absetzen }
+    - { verb: abklemmen, phrase: den Katheter abklemmen }
     - { verb: ablegen, phrase: die Kleidung ablegen }
     - { verb: abstellen, phrase: die Klingel abstellen }
 - id: wundauflage-zuschneiden

@@ -48,7 +48,7 @@
 - id: granulation
   term: Granulation
   article: die
-  definition: Eine Wunde füllt sich von unten rot und körnig auf
+  definition: Eine Wunde füllt sich von unten mit rotem, körnigem Gewebe
   synonyms: [neues Gewebe]
   example: Nach einer Woche sieht man die erste Granulation.
 - id: epithelisierung
@@ -169,7 +169,7 @@
   term: Kompresse
   article: die
   plural: Kompressen
-  definition: Viereckiges Stück Stoff zum Reinigen oder Abdecken
+  definition: Gefaltetes Viereck aus dünnem Stoff, mit dem man eine Wunde reinigt oder trocknet
   synonyms: [Mulltuch]
   example: Reich mir bitte eine sterile Kompresse.
 - id: tupfer
@@ -192,7 +192,7 @@
   plural: Alginate
   definition: Fasern, die in einer nassen Wunde zu Gel werden
   synonyms: [Wundfüller aus Algen]
-  example: Die Reste vom Alginat spüle ich gründlich heraus.
+  example: Die Reste des Alginats spüle ich gründlich heraus.
 - id: hydrokolloidverband
   term: Hydrokolloidverband
   article: der
@@ -234,7 +234,7 @@
   plural: Wundabstriche
   definition: Test, der zeigt, welche Keime in einer offenen Stelle sind
   synonyms: [Probe mit dem Wattestäbchen]
-  example: Das Ergebnis vom Wundabstrich kommt in zwei Tagen.
+  example: Das Ergebnis des Wundabstrichs kommt in zwei Tagen.
 - id: pinzette
   term: Pinzette
   article: die

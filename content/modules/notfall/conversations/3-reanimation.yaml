@@ -86,7 +86,7 @@ turns:
   - id: wille
     topic: Patientenwille
     task: Antworten Sie und sagen Sie, wie es weitergeht.
-    partnerLine: Das Team kommt, der Wagen ist da. Hat sie eine Verfügung? Dürfen wir überhaupt reanimieren?
+    partnerLine: Das Team kommt, der Wagen ist da. Du kennst sie besser als ich. Dürfen wir überhaupt reanimieren?
     options:
       - id: a
         text: Ja, laut Akte will sie reanimiert werden. Kleb die Elektroden auf, ich drücke weiter.
@@ -202,7 +202,7 @@ turns:
         fault: misheard
         mark: drücke ich langsamer
         reaction: Nein, schneller! Du bist zu langsam geworden!
-        tip: „Du wirst langsamer“ war eine Warnung, keine Anweisung. Das Tempo bleibt bei 100 bis 120.
+        tip: „Du wirst langsamer“ war eine Warnung, keine Anweisung. Das Tempo bleibt bei 100 bis 120 pro Minute.
   - id: team
     topic: Übergabe
     task: Berichten Sie dem Reanimationsteam.

@@ -229,4 +229,4 @@ turns:
         fault: misheard
         mark: weiß über die Verlegung Bescheid
         reaction: Dann muss sie also niemand mehr anrufen?
-        tip: Sie haben die Tochter „noch nicht erreicht“. Sie würde ihren Vater in der falschen Klinik suchen.
+        tip: Sie haben die Tochter „noch nicht erreicht“. Ohne Anruf sucht sie ihren Vater in der falschen Klinik.
