@@ -1,6 +1,8 @@
 words:
   "%": Prozent
   °C: Grad
+  "2222": 22 22
+  Ampicillin/Sulbactam: Ampicillin Sulbactam
   cm: Zentimeter
   Dr.: Doktor
   g: Gramm
@@ -28,6 +30,7 @@ sounds:
   Akku: ˈaku
   Alfons: ˈalfɔns
   Alginat: algiˈnaːt
+  Alginats: algiˈnaːts
   Alkoholkonsum: alkoˈhoːlkɔnzuːm
   alleinstehend: aˈlaɪ̯nʃteːənt
   Allergen: alɛɐ̯ˈgeːn
@@ -232,6 +235,7 @@ sounds:
   häkle: ˈhɛːklə
   Hämatemesis: hɛmaˈteːmezɪs
   Hämatom: hɛmaˈtoːm
+  Hämatoms: hɛmaˈtoːms
   Hämoglobin: hɛmogloˈbiːn
   Händedesinfektion: ˈhɛndədɛsʔɪnfɛkˌtsi̯oːn
   Handspiegel: ˈhant.ʃpiːgl̩
@@ -361,6 +365,7 @@ sounds:
   Lumbago: lʊmˈbaːgo
   Lungenembolie: ˈlʊŋənʔɛmboˌliː
   Lungenödem: ˈlʊŋənʔøˌdeːm
+  Lungenödems: ˈlʊŋənʔøˌdeːms
   magensaftresistent: ˈmaːgn̩zaft.ʁezɪsˌtɛnt
   Magnesium: maˈgneːzi̯ʊm
   Mail: ˈmeːl
@@ -405,6 +410,7 @@ sounds:
   Nebendiagnosen: ˈneːbn̩diaˌgnoːzn̩
   Nekrose: neˈkʁoːzə
   Nekrosen: neˈkʁoːzn̩
+  Nerven: ˈnɛɐ̯fn̩
   Netzhose: ˈnɛts.hoːzə
   Neuralgie: nɔʏ̯ʁalˈgiː
   Neurologie: nɔʏ̯ʁoloˈgiː
@@ -535,6 +541,8 @@ sounds:
   Schmerztagebuch: ˈʃmɛɐ̯tsˌtaːgəbuːx
   Schmerztropfen: ˈʃmɛɐ̯tstʁɔpfn̩
   Schnappatmung: ˈʃnapʔaːtmʊŋ
+  schnarchen: ˈʃnaɐ̯çn̩
+  schnarcht: ˈʃnaɐ̯çt
   Schokoriegel: ˈʃoːkoʁiːgl̩
   Schutzhose: ˈʃʊts.hoːzə
   Sedativum: zedaˈtiːvʊm

@@ -2,8 +2,8 @@ engine: pico
 voices:
   pico:
     nurse: { name: de-DE }
-    woman: { name: de-DE, pitch: 0.92, formants: 0.96 }
-    man: { name: de-DE, pitch: 0.65, formants: 0.86 }
+    woman: { name: de-DE, pitch: 1.15, formants: 1.04 }
+    man: { name: de-DE, pitch: 0.65, formants: 0.85 }
   espeak-ng:
     nurse: { name: de+f3 }
     woman: { name: de+f2 }

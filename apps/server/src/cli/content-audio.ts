@@ -30,7 +30,7 @@ async function renderAudio({ dir, only }: { dir: string; only?: string[] }): Pro
     failures.map(({ clip: { file, item, part }, cause }) => ({
       file,
       item,
-      cause: `the ${part} was not rendered (docs/audio.md says what to install). ${cause}`,
+      cause: `the ${part} was not rendered (see docs/audio.md). ${cause}`,
     })),
   );
 }

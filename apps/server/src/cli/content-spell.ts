@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { contentCommand } from '../modules/authoring/content-command';
@@ -6,6 +5,7 @@ import { refuseFaults } from '../modules/authoring/faults';
 import { readDraft } from '../modules/authoring/load-course';
 import { vocabularyOf } from '../modules/authoring/spelling';
 import { wordsOf } from '../modules/authoring/words';
+import { runProgram } from '../modules/speech/run-program';
 import { runCommand } from './run-command';
 
 async function spell({ dir }: { dir: string }): Promise<void> {
@@ -13,12 +13,8 @@ async function spell({ dir }: { dir: string }): Promise<void> {
   refuseFaults(faults);
   const accepted = new Set(wordsOf((await readFile(join(dir, 'accepted-words.txt'), 'utf8')).normalize()));
   const vocabulary = vocabularyOf(course);
-  const unknown = execFileSync('hunspell', ['-l', '-i', 'utf-8', '-d', 'de_DE_frami,de_med'], {
-    input: [...vocabulary.keys()].filter((word) => !accepted.has(word)).join('\n'),
-    encoding: 'utf8',
-    stdio: 'pipe',
-    env: { ...process.env, LC_ALL: 'C.UTF-8' },
-  });
+  const words = [...vocabulary.keys()].filter((word) => !accepted.has(word));
+  const unknown = await runProgram('hunspell', ['-l', '-d', 'de_DE_frami,de_med'], words.join('\n'));
   refuseFaults(
     wordsOf(unknown).map((word) => ({
       file: '',

@@ -20,8 +20,7 @@ test('content:check fails with the faults and no stack', async () => {
   await expect(
     run('check', await writeSample(edited(TALK, 'mark: Dyspnoe', 'mark: Apnoe'))),
   ).rejects.toMatchObject({
-    code: 1,
-    stderr: `The course has 1 fault:\n  ${TALK}: beginn › c › mark: "Apnoe" is not in the text\n`,
+    message: `The course has 1 fault:\n  ${TALK}: beginn › c › mark: "Apnoe" is not in the text`,
   });
 });
 

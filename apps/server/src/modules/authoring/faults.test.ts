@@ -43,7 +43,7 @@ test.each([
   [CARDS, 'Flüssigkeit', 'Kurz: Flüssigkeit', 'line 5', 'needs quotes'],
   [CARDS, 'Sie hat', 'Bett #2 hat', 'line 7', 'cuts the text short'],
   [CARDS, '[Schwellung]', '[*Schwellung*]', 'line 6', 'needs quotes'],
-  [CARDS, 'plural:', 'term:', 'line 4', 'unique'],
+  [CARDS, 'plural:', 'term:', 'line 4', 'stands twice'],
   [VERBS, 'einen Zugang legen', 'einen Zugang anlegen', 'zugang-legen › phrase', 'must end with "legen"'],
   [VERBS, 'einen Zugang legen', 'eine Sonde legen', 'zugang-legen › phrase', 'lacks the noun'],
   [VERBS, 'für eine Infusion', 'Man legt ihn.', 'zugang-legen › cue', 'gives the verb away'],

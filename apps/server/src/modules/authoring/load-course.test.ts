@@ -53,6 +53,7 @@ test.each([
   ['a byte-order mark', (text) => `\uFEFF${text}`],
   ['Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
   ['decomposed umlauts', (text) => text.normalize('NFD')],
+  ['no-break spaces', (text) => text.replaceAll(' ', '\u00a0')],
   ['spaces at line ends', (text) => text.replaceAll('\n', '  \n')],
 ])('reads files saved with %s the same', async (_, save) => {
   const saved = Object.fromEntries(Object.entries(SAMPLE).map(([file, text]) => [file, save(text)]));

@@ -1,45 +1,36 @@
-import type { Engine, Voice } from './voices';
-
-type Command = [program: string, args: (string | number)[]];
-
-interface Order {
-  text: string;
-  wavFile: string;
-  name: string;
-  pitch: number;
-  tempo: number;
-}
+import type { Command } from './run-program';
+import type { Voice } from './voices';
 
 /** At full volume Pico's peaks are cut off. */
 const PICO_VOLUME = 0.4;
-const ESPEAK_DEFAULTS = { pitch: 50, wordsPerMinute: 175 };
-
-const COMMANDS: Record<Engine, (order: Order) => Command> = {
-  pico: ({ text, wavFile, name, pitch, tempo }) => [
-    'python3',
-    [
-      ['-m', 'py_nanotts', '--voice', name, '--output', wavFile],
-      ['--pitch', pitch, '--speed', tempo, '--volume', PICO_VOLUME, '--', text],
-    ].flat(),
-  ],
-  'espeak-ng': ({ text, wavFile, name, pitch, tempo }) => [
-    'espeak-ng',
-    [
-      ['-v', name, '-w', wavFile, '-p', Math.round(ESPEAK_DEFAULTS.pitch * pitch)],
-      ['-s', Math.round(ESPEAK_DEFAULTS.wordsPerMinute * tempo), '--', text],
-    ].flat(),
-  ],
-  piper: ({ text, wavFile, name, tempo }) => [
-    'piper',
-    ['--model', name, '--output-file', wavFile, '--length-scale', 1 / tempo, '--', text],
-  ],
-};
+const ESPEAK_PITCH = 50;
+const ESPEAK_WORDS_PER_MINUTE = 175;
 
 /**
  * Formants are moved afterwards, by playing the sound slower or faster. That moves pitch and tempo too,
  * so the engine is asked for just the rest.
  */
 export function speakCommand(text: string, voice: Voice, wavFile: string): Command {
-  const { engine, name, pitch, formants, tempo } = voice;
-  return COMMANDS[engine]({ text, wavFile, name, pitch: pitch / formants, tempo: tempo / formants });
+  const pitch = voice.pitch / voice.formants;
+  const speed = voice.tempo / voice.formants;
+  switch (voice.engine) {
+    case 'pico': {
+      const marked = Object.entries({ pitch, speed, volume: PICO_VOLUME }).reduce(
+        (inner, [tag, level]) => `<${tag} level="${Math.round(100 * level)}">${inner}</${tag}>`,
+        text,
+      );
+      return ['pico2wave', ['--lang', voice.name, '--wave', wavFile], marked];
+    }
+    case 'espeak-ng': {
+      const levels = [
+        '-p',
+        Math.round(ESPEAK_PITCH * pitch),
+        '-s',
+        Math.round(ESPEAK_WORDS_PER_MINUTE * speed),
+      ];
+      return ['espeak-ng', ['-v', voice.name, '-w', wavFile, ...levels, '--stdin'], text];
+    }
+    case 'piper':
+      return ['piper', ['--model', voice.name, '--output-file', wavFile, '--length-scale', 1 / speed], text];
+  }
 }

@@ -45,15 +45,20 @@ export class ContentFolder {
   private async parse(file: string): Promise<unknown> {
     const path = join(this.dir, file);
     if (!existsSync(path)) return this.fault(file, '', 'is missing');
-    const source = new TextDecoder().decode(await readFile(path)).normalize('NFC');
+    const source = plainText(await readFile(path));
     if (source.includes('\uFFFD')) return this.fault(file, '', 'must be saved as UTF-8');
 
     const lineCounter = new LineCounter();
     const lineAt = (offset = 0): string => `line ${lineCounter.linePos(offset).line}`;
-    const document = parseDocument(source.replace(/\r\n?/g, '\n'), { lineCounter, prettyErrors: false });
+    const document = parseDocument(source, { lineCounter, prettyErrors: false });
     // One slip of syntax sets off many errors, and only the first points at it.
     const [error] = document.errors;
-    if (error) return this.fault(file, lineAt(error.pos[0]), SYNTAX_CAUSES[error.code] ?? error.message);
+    if (error)
+      return this.fault(
+        file,
+        lineAt(error.pos[0]),
+        SYNTAX_CAUSES[error.code] ?? `${error.message}. ${SYNTAX_HINT}`,
+      );
 
     const known = this.faults.length;
     visit(document, {
@@ -61,7 +66,11 @@ export class ContentFolder {
         this.fault(file, lineAt(range?.[0]), 'a text that starts with "*" needs quotes'),
       Scalar: (_, { type, value, comment, range }) => {
         if (type === 'PLAIN' && typeof value === 'string' && comment !== undefined)
-          this.fault(file, lineAt(range?.[0]), '" #" cuts the text short; put the text in quotes');
+          this.fault(
+            file,
+            lineAt(range?.[0]),
+            '" #" cuts the text short; quote it, or give a comment its own line',
+          );
       },
     });
     return this.faults.length > known ? undefined : document.toJS();
@@ -80,7 +89,14 @@ export class ContentFolder {
   }
 }
 
+/** Drops a byte-order mark, and evens out umlauts, line ends and the no-break spaces of pasted text. */
+function plainText(bytes: Uint8Array): string {
+  return new TextDecoder().decode(bytes).normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
+}
+
+const SYNTAX_HINT = 'Write "key: value" on one line, and indent with spaces, not tabs';
 const SYNTAX_CAUSES: Partial<Record<string, string>> = {
+  DUPLICATE_KEY: 'this key stands twice',
   BLOCK_AS_IMPLICIT_KEY: 'a text that holds ": " needs quotes, or the next line is indented too far',
 };
 
