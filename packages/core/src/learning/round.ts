@@ -36,9 +36,18 @@ export function startDialogueRound(id: string, dialogue: Dialogue, mode: RoundMo
   };
 }
 
-/** About ten of the candidates: two more rather than leaving them over for a round of their own. */
+/** A round takes up to this many items more, rather than leave them over for a round of their own. */
+const STRAGGLERS = 2;
+
+export function roundsFor(itemCount: number): number {
+  return Math.max(Math.min(itemCount, 1), Math.ceil((itemCount - STRAGGLERS) / DRILL_ROUND_SIZE));
+}
+
 export function takeRound(candidates: readonly string[]): string[] {
-  return candidates.slice(0, candidates.length <= DRILL_ROUND_SIZE + 2 ? undefined : DRILL_ROUND_SIZE);
+  return candidates.slice(
+    0,
+    candidates.length <= DRILL_ROUND_SIZE + STRAGGLERS ? undefined : DRILL_ROUND_SIZE,
+  );
 }
 
 export function msLeft({ deadline }: Round, now: Date): number {

@@ -42,7 +42,7 @@ export function scoreTurns(turns: readonly (Criteria | null)[]): Score {
 export function transcriptOf(dialogue: Dialogue, round: Round): ResultTurn[] {
   return dialogue.turns
     .filter((turn) => round.itemIds.includes(turn.id))
-    .map((turn) => resultTurn(turn, round.answers[round.itemIds.indexOf(turn.id)]));
+    .map((turn) => resultTurnOf(turn, round.answers[round.itemIds.indexOf(turn.id)]));
 }
 
 export function scoreTranscript(turns: readonly ResultTurn[]): Score {
@@ -79,7 +79,7 @@ export function weakestTurns(turns: readonly ResultTurn[]): { step: number; turn
     .slice(0, WEAKEST_TURNS_SHOWN);
 }
 
-function resultTurn(turn: Turn, answer: Answer | undefined): ResultTurn {
+export function resultTurnOf(turn: Turn, answer: Pick<Answer, 'choice'> | undefined): ResultTurn {
   const chosen = chosenReply(turn, answer);
   const best = goodReplyOf(turn);
   return {
