@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { radius, space, themedStyles } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { Overlay } from './Panel';
+import { Hero } from './StateView';
+
+interface Props {
+  title: string;
+  text: string;
+  actions: ButtonProps[];
+  onDismiss: () => void;
+}
+
+export function Dialog({ title, text, actions, onDismiss }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Overlay title={title} onClose={onDismiss}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
+        <Card style={styles.dialog}>
+          <Hero pose="thinking" title={title} text={text} />
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </Card>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  middle: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.page,
+  },
+  dialog: { width: '100%', maxWidth: 400, padding: space.xl, borderRadius: radius.banner },
+}));
