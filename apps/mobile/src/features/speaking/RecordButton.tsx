@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radius, space, themedStyles } from '../../theme';
+
+export function RecordButton({
+  label,
+  isLive,
+  onPress,
+}: {
+  label: string;
+  isLive: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.target}>
+      <View style={[styles.disc, isLive && styles.live]}>
+        <Icon name={isLive ? 'stop' : 'mic'} ink="onSolid" size={34} />
+      </View>
+      <Text variant="strong" ink={isLive ? 'red' : 'brand'} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: space.md,
+    paddingTop: space.md,
+    paddingHorizontal: space.xl,
+  },
+  disc: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.brand.solid,
+    boxShadow: `0 4px 0 ${colors.brand.edge}, 0 2px 0 9px ${colors.brand.tint}`,
+  },
+  live: {
+    backgroundColor: colors.red.solid,
+    boxShadow: `0 4px 0 ${colors.red.edge}, 0 2px 0 9px ${colors.red.tint}`,
+  },
+}));
