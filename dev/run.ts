@@ -5,6 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { runCommand, untilStopped } from '@stationsklar/server/cli/run-command';
 import { listen } from '@stationsklar/server/http/listen';
+import express from 'express';
 import { startBackend } from './server/backend';
 import { databaseUrlOf } from './server/postgres';
 import { TEST_CODES, TEST_LOGINS, TEST_PASSWORD } from './test-accounts';
@@ -21,7 +22,7 @@ function lanAddress(): string {
 
 async function requireFreePorts(host: string): Promise<void> {
   for (const port of Object.values(PORTS)) {
-    const probe = await listen((_request, response) => response.destroy(), port, host);
+    const probe = await listen(express(), port, host);
     await probe.close();
   }
 }
@@ -37,7 +38,7 @@ function startExpo(apiUrl: string, lan: boolean): ChildProcess {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
       ...process.env,
-      API_URL: apiUrl,
+      EXPO_PUBLIC_API_URL: apiUrl,
     },
   });
 }
