@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { request } from 'node:http';
 import { basename, join } from 'node:path';
+import express from 'express';
 import { beforeAll, expect, test } from 'vitest';
 import { issueLocalReceipt } from '../../../dev/local-store';
 import { startMailCatcher } from '../../../dev/server/mail-catcher';
@@ -122,7 +123,7 @@ test('each wrong setting gets one line, without its value', async () => {
 });
 
 test('a taken port and an unreachable database get one line each', async () => {
-  const other = await listen(() => undefined, 0, '127.0.0.1');
+  const other = await listen(express(), 0, '127.0.0.1');
   const { port } = new URL(other.url);
   const taken = await failToStart({ ...SETTINGS, PORT: port });
   await other.close();

@@ -26,11 +26,11 @@ function asRefusal(error: unknown): Refusal {
   return new Refusal('internal', 'The server failed to answer.');
 }
 
-export const answerError: ErrorRequestHandler = (error: unknown, request, response, next) => {
+export const answerError: ErrorRequestHandler = (error: unknown, _request, response, next) => {
   if (response.headersSent) return next(error);
   const { code, message, details } = asRefusal(error);
   const status = ERROR_STATUS[code];
-  if (status >= 500) request.log.error({ failure: error }, message);
+  if (status >= 500) response.locals.failure = error;
   if (details.retryAfterSec) response.set('Retry-After', String(details.retryAfterSec));
   // A clip that failed late has set its own type and lifetime.
   response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: { code, message } });

@@ -1,31 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
-/** The route's pattern stands for the address, so nothing that a caller sent reaches the log. */
-function summary(request: Request, response: Response, ms: number): object {
-  const route = request.route as { path: string } | undefined;
-  return { method: request.method, route: route?.path, status: response.statusCode, ms };
-}
-
-interface Timing {
-  responseTime: number;
-}
-
+/** One line a request. The route's pattern stands for the address, so nothing that a caller sent is logged. */
 export function logRequests(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    genReqId(_request, response) {
-      const id = randomUUID();
-      response.setHeader('X-Request-Id', id);
-      return id;
-    },
-    customSuccessObject: (request, response, { responseTime }: Timing) =>
-      summary(request, response, responseTime),
-    customErrorObject: (request, response, _error, { responseTime }: Timing) =>
-      summary(request, response, responseTime),
-  });
+  return (request, response, next) => {
+    const reqId = randomUUID();
+    const start = performance.now();
+    response.setHeader('X-Request-Id', reqId).on('close', () => {
+      const { failure } = response.locals;
+      const line = {
+        reqId,
+        method: request.method,
+        route: (request.route as { path: string } | undefined)?.path,
+        status: response.headersSent ? response.statusCode : undefined,
+        ms: Math.round(performance.now() - start),
+      };
+      if (failure) logger.error({ ...line, failure }, 'request failed');
+      else logger.info(line, 'request');
+    });
+    next();
+  };
 }

@@ -13,21 +13,21 @@ export interface Write {
 // still lies beyond every cursor that was handed out before.
 const MERGE = `
   with sent as (
-    select * from unnest($2::text[], $3::text[], $4::text[], $5::text[])
+    select * from rows from (json_to_recordset($2) as (collection text, key text, version text, record json))
       with ordinality as sent (collection, key, version, record, step)
   ), head as (
     insert into sync_heads as head (user_id, position)
-    values ($1, (extract(epoch from now()) * 1e6)::bigint + cardinality($2))
+    values ($1, (extract(epoch from now()) * 1e6)::bigint + $3::int)
     on conflict (user_id) do update set
       previous_position = head.position,
-      position = greatest(excluded.position, head.position + cardinality($2)),
+      position = greatest(excluded.position, head.position + $3::int),
       streak = case when not exists (
         select from sent where collection = 'streak' and key is distinct from head.streak ->> 'lastActiveDate'
       ) then head.streak end
     returning *
   ), written as (
     insert into sync_records as stored (user_id, collection, key, version, position, bytes, record)
-    select user_id, collection, key, version, position - cardinality($2) + step, octet_length(record), record::json
+    select user_id, collection, key, version, position - $3::int + step, octet_length(record::text), record
     from head, sent
     on conflict (user_id, collection, key) do update set
       version = excluded.version, position = excluded.position, bytes = excluded.bytes, record = excluded.record
@@ -39,16 +39,13 @@ const MERGE = `
 
 /** Merges the changes in one statement. No key may occur twice. */
 export async function writeChanges(db: Database, userId: string, changes: Change[]): Promise<Write> {
-  const { rows } = await db.$client.query({
-    name: 'merge_changes',
-    text: MERGE,
-    values: [
-      userId,
-      changes.map((change) => change.collection),
-      changes.map(keyOf),
-      changes.map(versionOf),
-      changes.map((change) => JSON.stringify(change.record)),
-    ],
-  });
+  const sent = changes.map((change) => ({
+    collection: change.collection,
+    key: keyOf(change),
+    version: versionOf(change),
+    record: change.record,
+  }));
+  const values = [userId, JSON.stringify(sent), sent.length];
+  const { rows } = await db.$client.query({ name: 'merge_changes', text: MERGE, values });
   return rows[0] as Write;
 }
