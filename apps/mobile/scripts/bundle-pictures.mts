@@ -22,6 +22,7 @@ const INTERFACE_PICTURES = [
   'light-bulb',
   'locked',
   'microphone',
+  'older-person-light',
   'outbox-tray',
   'puzzle-piece',
   'speaker-high-volume',
@@ -29,6 +30,7 @@ const INTERFACE_PICTURES = [
   'spiral-calendar',
   'trophy',
   'wastebasket',
+  'woman-health-worker-medium-dark',
 ];
 
 const entries = [...PERSON_PICTURES, ...SUBJECT_PICTURES, ...INTERFACE_PICTURES].sort().map((name) => {

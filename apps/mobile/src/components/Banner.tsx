@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ARTWORK, radius, space } from '../theme';
+import { ARTWORK, ColorsContext, LIGHT, radius, space } from '../theme';
 import { Text, type TextProps } from './Text';
 
 export function Banner({ children }: { children: ReactNode }): ReactElement {
@@ -12,7 +12,7 @@ export function Banner({ children }: { children: ReactNode }): ReactElement {
       end={[1, 1]}
       style={styles.banner}
     >
-      {children}
+      <ColorsContext value={LIGHT}>{children}</ColorsContext>
     </LinearGradient>
   );
 }

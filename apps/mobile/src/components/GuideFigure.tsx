@@ -83,7 +83,7 @@ const POSES: Record<Pose, { arms: string; face: ReactElement }> = {
 };
 
 /** The mark's speech bubble with a face and a nurse's cap. */
-export function GuideFigure({ pose, size = 140 }: { pose: Pose; size?: number }): ReactElement {
+export function GuideFigure({ pose, size }: { pose: Pose; size: number }): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size * 0.8} viewBox="-20 -12 140 112">
       <Line d={POSES[pose].arms} color={green} width={8} />

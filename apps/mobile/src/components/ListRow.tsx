@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useIsNarrow } from '../lib/use-room';
 import type { Tone } from '../theme';
 import { TouchableCard } from './Card';
 import { Icon } from './Icon';
@@ -18,6 +19,9 @@ export interface MediaProps {
   children?: ReactNode;
 }
 
+/** Very large text needs the picture's room. */
+const NARROWEST_WITH_PICTURE = 230;
+
 /** A picture with its lines of text. */
 export function Media({
   picture,
@@ -28,9 +32,13 @@ export function Media({
   trailing,
   children,
 }: MediaProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <Row>
-      <PictureTile name={picture} tone={tone} />
+    <Row gap={isNarrow ? 'sm' : 'md'}>
+      {width / fontScale >= NARROWEST_WITH_PICTURE && (
+        <PictureTile name={picture} tone={tone} size={isNarrow ? 44 : 52} />
+      )}
       <Stack grow gap="xs">
         <View>
           {overline !== undefined && (

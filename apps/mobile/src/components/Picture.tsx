@@ -38,7 +38,7 @@ interface TileProps {
 }
 
 export function PictureTile({ name, tone, size = 52, round }: TileProps): ReactElement {
-  const backgroundColor = useColors()[tone].tint;
+  const backgroundColor = useColors()[tone].tile;
   return (
     <View
       style={[

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useRoom } from '../lib/use-room';
 import { space, useColors } from '../theme';
 import { FadeUp } from './FadeUp';
 import { GuideFigure, type Pose } from './GuideFigure';
@@ -16,7 +17,7 @@ interface HeroProps {
 export function Hero({ pose, title, text }: HeroProps): ReactElement {
   return (
     <Stack centered gap="xs">
-      <GuideFigure pose={pose} />
+      <GuideFigure pose={pose} size={useRoom() === 'ample' ? 148 : 100} />
       <Text level={1} variant="heading" centered>
         {title}
       </Text>

@@ -7,3 +7,9 @@ export function useRoom(): 'tight' | 'small' | 'ample' {
   if (room < 480) return 'tight';
   return room < 640 ? 'small' : 'ample';
 }
+
+/** True on the smallest phones, and on any phone with enlarged text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 350;
+}

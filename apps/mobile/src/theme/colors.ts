@@ -5,6 +5,8 @@ export interface ToneColors {
   /** Text and icons, on the tint, a card or the page. */
   text: string;
   tint: string;
+  /** Behind a picture. By night it is lighter than the tint, so that dark hair and skin stay visible. */
+  tile: string;
   /** Filled controls, under `onSolid`. */
   solid: string;
   /** The lower edge of a filled control. */
@@ -28,9 +30,15 @@ export interface Colors extends Record<Tone, ToneColors> {
 const hue = (strong: string, tint: string, edge: string = strong): ToneColors => ({
   text: strong,
   tint,
+  tile: tint,
   solid: strong,
   edge,
   bar: strong,
+});
+
+const nightHue = (strong: string, tint: string, edge?: string): ToneColors => ({
+  ...hue(strong, tint, edge),
+  tile: `${strong}66`,
 });
 
 export const LIGHT: Colors = {
@@ -43,7 +51,7 @@ export const LIGHT: Colors = {
   onSolid: '#FFFFFF',
   scrim: 'rgba(16, 22, 20, 0.5)',
   shadow: 'rgba(29, 37, 48, 0.14)',
-  brand: { text: '#0A6B3F', tint: '#DFF6E8', solid: '#0E8750', edge: '#095C36', bar: '#22B66E' },
+  brand: { ...hue('#0E8750', '#DFF6E8', '#095C36'), text: '#0A6B3F', bar: '#22B66E' },
   blue: hue('#0B6FB8', '#E0F1FD'),
   violet: hue('#6B44C4', '#EFE9FC'),
   amber: { ...hue('#8A5200', '#FFF1D6'), bar: '#F0A422' },
@@ -62,13 +70,13 @@ export const DARK: Colors = {
   onSolid: '#081810',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.55)',
-  brand: { text: '#72DFA7', tint: '#143524', solid: '#35C981', edge: '#1B8551', bar: '#35C981' },
-  blue: hue('#7CC4F8', '#132E44'),
-  violet: hue('#C0A9F9', '#2C2349'),
-  amber: hue('#F5C468', '#392B0F'),
-  red: hue('#FF9A90', '#431D1A', '#B8564D'),
-  orange: hue('#FFB077', '#3F2512'),
-  neutral: hue('#B4BFBA', '#293330'),
+  brand: { ...nightHue('#35C981', '#143524', '#1B8551'), text: '#72DFA7' },
+  blue: nightHue('#7CC4F8', '#132E44'),
+  violet: nightHue('#C0A9F9', '#2C2349'),
+  amber: nightHue('#F5C468', '#392B0F'),
+  red: nightHue('#FF9A90', '#431D1A', '#B8564D'),
+  orange: nightHue('#FFB077', '#3F2512'),
+  neutral: nightHue('#B4BFBA', '#293330'),
 };
 
 /** The banner and the guide figure look the same by day and by night. */

@@ -28,20 +28,25 @@ export function WelcomeScreen(): ReactElement {
   );
   return (
     <Screen footer={footer}>
-      <View style={styles.logo}>
+      <View style={isAmple && styles.logo}>
         <Logo />
       </View>
       {useSignOutReason() === 'deleted' && (
         <Notice kind="success" text="Ihr Konto und Ihre Daten sind gelöscht." />
       )}
       <Spacer />
-      {isAmple && <TwoRegisters />}
+      <TwoRegisters isAmple={isAmple} />
       <FadeUp order={2}>
-        <Text level={1} variant={isAmple ? 'title' : 'heading'} centered style={styles.headline}>
+        <Text
+          level={1}
+          variant={isAmple ? 'title' : 'subheading'}
+          centered
+          style={isAmple && styles.headline}
+        >
           Sicher sprechen – von der Aufnahme bis zur Übergabe
         </Text>
-        <Text ink="muted" centered>
-          {'Ihr Training für die Fachsprachenprüfung Pflege. Die App ist komplett auf Deutsch.'}
+        <Text variant={isAmple ? 'body' : 'small'} ink="muted" centered>
+          Ihr Training für die Fachsprachenprüfung Pflege. Die App ist komplett auf Deutsch.
         </Text>
       </FadeUp>
       <Spacer />
@@ -53,24 +58,29 @@ export function WelcomeScreen(): ReactElement {
 }
 
 /** The same complaint, as the patient says it and as the team does. */
-function TwoRegisters(): ReactElement {
+function TwoRegisters({ isAmple }: { isAmple: boolean }): ReactElement {
   const styles = useStyles();
+  const [size, variant] = isAmple ? ([84, 'body'] as const) : ([44, 'caption'] as const);
   return (
-    <Card tone="brand" style={styles.scene}>
+    <Card tone="brand" style={isAmple && styles.scene}>
       <FadeUp>
         <Row gap="sm">
-          <Picture name="old-woman-light" size={84} />
+          <Picture name="old-woman-light" size={size} />
           <View style={[styles.bubble, styles.fromLeft]}>
-            <MarkedText mark="schlecht Luft">„Ich bekomme so schlecht Luft.“</MarkedText>
+            <MarkedText variant={variant} mark="schlecht Luft">
+              „Ich bekomme so schlecht Luft.“
+            </MarkedText>
           </View>
         </Row>
       </FadeUp>
       <FadeUp order={1}>
         <Row gap="sm" style={styles.answer}>
           <View style={[styles.bubble, styles.fromRight]}>
-            <MarkedText mark="Dyspnoe">„Frau Brandt klagt über Dyspnoe.“</MarkedText>
+            <MarkedText variant={variant} mark="Dyspnoe">
+              „Frau Brandt klagt über Dyspnoe.“
+            </MarkedText>
           </View>
-          <Picture name="woman-health-worker-dark" size={84} />
+          <Picture name="woman-health-worker-medium-dark" size={size} />
         </Row>
       </FadeUp>
     </Card>

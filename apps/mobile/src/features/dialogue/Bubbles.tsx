@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { MarkedText } from '../../components/MarkedText';
 import { PictureTile } from '../../components/Picture';
-import { Row } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../lib/use-room';
 import { radius, space, themedStyles, useColors } from '../../theme';
 import { SoundButton } from '../audio/PlayButton';
 import { useClip, type Autoplay } from '../audio/use-sound';
@@ -15,13 +16,26 @@ import type { Verdict } from '../rounds/verdicts';
 
 type Speaker = Pick<Dialogue['speaker'], 'picture'>;
 
-function PartnerSide({ speaker, children }: { speaker: Speaker; children: ReactNode }): ReactElement {
+function PartnerSide({
+  speaker,
+  button,
+  children,
+}: {
+  speaker: Speaker;
+  button?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" top>
-      <PictureTile name={speaker.picture} tone="amber" size={40} round />
+      <Stack centered gap="xs">
+        <PictureTile name={speaker.picture} tone="amber" size={40} round />
+        {isNarrow && button}
+      </Stack>
       <Row gap="sm" style={[styles.bubble, styles.partner]}>
         {children}
+        {!isNarrow && button}
       </Row>
     </Row>
   );
@@ -41,13 +55,12 @@ export function PartnerBubble({ speaker, text, audioKey, autoplay, listenOnly }:
   const [isAskedFor, setAskedFor] = useState(false);
   const isHidden = listenOnly && !isAskedFor && !sound.isUnavailable;
   return (
-    <PartnerSide speaker={speaker}>
+    <PartnerSide speaker={speaker} button={<SoundButton sound={sound} />}>
       {isHidden ? (
         <Button kind="quiet" icon="eye-outline" label="Text anzeigen" onPress={() => setAskedFor(true)} />
       ) : (
         <Text>{text}</Text>
       )}
-      <SoundButton sound={sound} />
     </PartnerSide>
   );
 }

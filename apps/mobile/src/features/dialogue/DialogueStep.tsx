@@ -38,8 +38,11 @@ interface Props {
 export function DialogueStep({ setting, dialogue, turn, run, recordings }: Props): ReactElement {
   const { round, step, isSettled } = run;
   const [spokenStep, setSpokenStep] = useState<number>();
-  const isHeadingPinned = useRoom() !== 'tight';
+  const room = useRoom();
   const reply = chosenReply(turn, run.answer);
+  const judged = setting === 'exam' ? undefined : reply;
+  // On a small phone the feedback takes the heading's room, so that the answered line stays in view.
+  const isHeadingPinned = room === 'ample' || (room === 'small' && !judged);
   const heading = <StepHeading dialogue={dialogue} turn={turn} />;
 
   function replyTo(asked: Turn, index: number): Reply | undefined {
@@ -89,8 +92,8 @@ export function DialogueStep({ setting, dialogue, turn, run, recordings }: Props
           </>
         )}
       </FollowingScroller>
-      {reply && setting !== 'exam' && (
-        <ReplyFeedback turn={turn} reply={reply} recording={recordings?.uris[turn.id]} onNext={run.next} />
+      {judged && (
+        <ReplyFeedback turn={turn} reply={judged} recording={recordings?.uris[turn.id]} onNext={run.next} />
       )}
     </>
   );

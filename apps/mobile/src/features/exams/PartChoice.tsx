@@ -9,12 +9,18 @@ const PARTS = examKindSchema.options.map((value) => ({
   detail: EXAM_PARTS[value].title,
 }));
 
+const NAMES_ONLY = PARTS.map(({ value, label }) => ({ value, label }));
+
 export function PartChoice({
   part,
   onChange,
+  brief,
 }: {
   part: ExamKind;
+  brief?: boolean;
   onChange: (part: ExamKind) => void;
 }): ReactElement {
-  return <Segments label="Prüfungsteil" options={PARTS} value={part} onChange={onChange} />;
+  return (
+    <Segments label="Prüfungsteil" options={brief ? NAMES_ONLY : PARTS} value={part} onChange={onChange} />
+  );
 }

@@ -1,26 +1,17 @@
 import { termWithArticle, type Flashcard } from '@stationsklar/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { PictureTile } from '../../components/Picture';
 import { Footer, Scroller } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { motionMs } from '../../theme';
-import { SoundButton } from '../audio/PlayButton';
-import { useClip } from '../audio/use-sound';
-import { useCourse } from '../course/course-context';
 import { QuestionTitle } from '../rounds/QuestionTitle';
 import type { Run } from '../rounds/use-run';
+import { CardFront } from './CardFront';
 import { CardMeaning } from './CardMeaning';
 import { TurningCard } from './TurningCard';
 import { RatingButtons } from './RatingButtons';
 
-/** A longer word is set smaller, so that it fits a narrow phone in one piece. */
-const LONG_WORD = /\S{18}/;
-
 export function CardQuestion({ card, run }: { card: Flashcard; run: Run }): ReactElement {
-  const module = useCourse().modules.find(({ id }) => id === card.moduleId);
-  const term = useClip(card.audioKey, 'preferred');
   const [flips, setFlips] = useState(0);
   const [settledFlips, setSettledFlips] = useState(0);
   const showsBack = flips % 2 === 1;
@@ -32,22 +23,7 @@ export function CardQuestion({ card, run }: { card: Flashcard; run: Run }): Reac
   }, [flips]);
   const flip = (): void => setFlips(settledFlips + 1);
 
-  const front = (
-    <Stack centered gap="xl">
-      {module && <PictureTile name={module.picture} tone="blue" size={72} />}
-      <Stack centered gap="none">
-        {card.article && (
-          <Text variant="heading" ink="blue">
-            {card.article}
-          </Text>
-        )}
-        <Text variant={LONG_WORD.test(card.term) ? 'subheading' : 'title'} centered>
-          {card.term}
-        </Text>
-      </Stack>
-      <SoundButton sound={term} large inert={showsBack} />
-    </Stack>
-  );
+  const front = <CardFront card={card} inert={showsBack} />;
   const back = flips > 0 && (
     <>
       <Text variant="heading" ink="blue">

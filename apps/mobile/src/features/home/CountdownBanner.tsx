@@ -7,6 +7,7 @@ import { Ring } from '../../components/Ring';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { counted, formatDay } from '../../lib/german';
+import { useIsNarrow } from '../../lib/use-room';
 import { useToday } from '../../lib/use-today';
 import { ARTWORK } from '../../theme';
 import { EXAM_OVER } from '../exam-date/exam-date';
@@ -42,6 +43,7 @@ export function CountdownBanner(): ReactElement {
 
 function Countdown({ examDate }: { examDate: Day | null }): ReactElement {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   if (examDate === null || examDate < today) {
     return (
       <>
@@ -54,7 +56,7 @@ function Countdown({ examDate }: { examDate: Day | null }): ReactElement {
   return (
     <>
       <BannerText variant="overline">{days === 0 ? 'Ihre Prüfung' : 'Bis zur Prüfung'}</BannerText>
-      <BannerText variant={days < 100 ? 'display' : 'title'}>
+      <BannerText variant={days < 100 && !isNarrow ? 'display' : 'title'}>
         {days === 0 ? 'Heute' : counted(days, 'Tag', 'Tage')}
       </BannerText>
       <BannerText variant="small">{days === 0 ? 'Viel Erfolg!' : formatDay(examDate, 'spoken')}</BannerText>

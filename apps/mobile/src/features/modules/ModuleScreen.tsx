@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
+import { useIsNarrow } from '../../lib/use-room';
 import { isOpen } from '../course/catalog';
 import { isDone, moduleShare } from '../course/completion';
 import { useCourse } from '../course/course-context';
@@ -23,6 +24,7 @@ import { ActivityRow } from './ActivityRow';
 export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>): ReactElement {
   const course = useCourse();
   const records = useAllRecords();
+  const isNarrow = useIsNarrow();
   useKeptOffline([route.params.moduleId]);
   const module = course.modules.find(({ id }) => id === route.params.moduleId);
   if (!module) return <RemovedScreen />;
@@ -47,10 +49,10 @@ export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>)
       }
     >
       <Row>
-        <PictureTile name={module.picture} tone={situation.tone} size={72} />
+        <PictureTile name={module.picture} tone={situation.tone} size={isNarrow ? 52 : 72} />
         <Stack grow gap="none">
           <Text variant="overline" ink="muted">{`${situation.title} · Modul\u00A0${module.order}`}</Text>
-          <Text level={1} variant="title">
+          <Text level={1} variant={isNarrow ? 'heading' : 'title'}>
             {module.title}
           </Text>
         </Stack>

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { FadeUp } from '../../components/FadeUp';
-import { ListRow, Media } from '../../components/ListRow';
+import { GuideFigure } from '../../components/GuideFigure';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { TabTitle } from '../../components/TopBar';
 import { SignOutButton } from '../account/SignOutButton';
 import { ExamDateRow } from '../exam-date/ExamDateRow';
@@ -23,8 +25,13 @@ export function ProfileScreen(): ReactElement {
     <Screen header={<TabTitle title="Profil" />}>
       <FadeUp>
         <Card>
-          <Media picture="stethoscope" tone="brand" overline="Ihr Konto" title={useLearner().email} />
-          <Row wrap gap="sm">
+          <Stack centered gap="xs">
+            <GuideFigure pose="waving" size={96} />
+            <Text variant="strong" centered>
+              {useLearner().email}
+            </Text>
+          </Stack>
+          <Row wrap gap="sm" style={{ justifyContent: 'center' }}>
             <Chip label={`Niveau ${level}`} icon="school" tone="violet" />
             <SyncStatus />
           </Row>

@@ -3,8 +3,6 @@ import { dayOf, type ResultSummary } from '@stationsklar/core';
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { formatDay, percent } from '../../lib/german';
 import { EXAM_PARTS } from '../course/labels';
 import { toneOfScore } from '../evaluation/results';
@@ -25,14 +23,9 @@ export function ResultRow({
       picture={picture}
       tone="amber"
       title={title}
+      detail={facts.join(' · ')}
+      trailing={<Chip label={percent(overallPct)} tone={toneOfScore(overallPct)} />}
       onPress={() => navigation.navigate('SavedResult', { resultId: id })}
-    >
-      <Row wrap gap="sm">
-        <Chip label={percent(overallPct)} tone={toneOfScore(overallPct)} />
-        <Text variant="caption" ink="muted">
-          {facts.join(' · ')}
-        </Text>
-      </Row>
-    </ListRow>
+    />
   );
 }

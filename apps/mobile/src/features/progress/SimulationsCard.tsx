@@ -28,7 +28,7 @@ export function SimulationsCard({ results }: { results: ResultSummary[] }): Reac
       <Text level={2} variant="subheading">
         Simulationen
       </Text>
-      <PartChoice part={part} onChange={setPart} />
+      <PartChoice part={part} onChange={setPart} brief />
       {recent.length === 0 ? (
         <>
           <Media

@@ -15,12 +15,12 @@ import { KeyTerms } from './KeyTerms';
 
 const PATIENT = {
   register: 'Alltagssprache',
-  picture: 'old-woman-light',
+  picture: 'older-person-light',
   addressed: 'Sie sprechen mit Patienten',
 };
 const TEAM = {
   register: 'Fachsprache',
-  picture: 'woman-health-worker-dark',
+  picture: 'woman-health-worker-medium',
   addressed: 'Sie sprechen mit dem Team',
 };
 const DIRECTIONS = {
