@@ -22,14 +22,14 @@ export function grantsAccess({ active, expiresAt }: Entitlement, now: Date): boo
 
 export const INSTITUTION_CODE_LENGTH = 8;
 
-/** A code as people copy it: in any case, with spaces or any kind of dash. */
+/** A code as people copy it: in any case, with spaces, any kind of dash or a document's invisible break marks. */
 export const typedCodeSchema = z
   .string()
   .max(64, 'Der Code ist zu lang.')
   .transform((code) =>
     code
       .normalize('NFKC')
-      .replace(/[\s\u2010-\u2015-]/g, '')
+      .replace(/[\s\u00AD\u200B\u2010-\u2015\u2212-]/g, '')
       .toUpperCase(),
   );
 

@@ -98,6 +98,7 @@ function withAnswer(round: Round, answer: Answer, repeatsMisses: boolean): Round
 }
 
 function withoutItems(round: Round, removed: readonly string[]): Round {
+  if (!removed.some((id) => round.itemIds.includes(id))) return round;
   const stays = (_: unknown, step: number): boolean => !removed.includes(round.itemIds[step] ?? '');
   return { ...round, itemIds: round.itemIds.filter(stays), answers: round.answers.filter(stays) };
 }

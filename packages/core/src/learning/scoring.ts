@@ -21,7 +21,7 @@ export type Score = Pick<SimulationResult, 'scores' | 'overallPct'>;
 
 /** Rounds half up in integers, where 69.5 cannot drift to 69.4999. */
 const percent = (points: number, possible: number): number =>
-  Math.floor((200 * points + possible) / (2 * possible));
+  possible === 0 ? 0 : Math.floor((200 * points + possible) / (2 * possible));
 
 /** Takes the points of every turn, with `null` for one that was not answered in time. */
 export function scoreTurns(turns: readonly (Criteria | null)[]): Score {
