@@ -11,23 +11,28 @@ export interface Entry {
   searchable: string;
 }
 
-/** Makes "Ödem", "oedem" and "odem" the same, since many learners' keyboards have no umlauts. */
-export function fold(text: string): string {
+/** Lower case, without accents or punctuation. */
+function plain(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss')
-    .replace(/([aou])e/g, '$1')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }
+
+/** Makes "Ödem", "oedem" and "odem" the same, since many learners' keyboards have no umlauts. */
+const fold = (text: string): string => plain(text).replace(/([aou])e/g, '$1');
+
+/** Folding alone would take the "enteritis" out of "Gastroenteritis". */
+const searchableOf = (text: string): string => `${fold(text)} ${plain(text)}`;
 
 function entryOf(item: Item): Entry | [] {
   if (item.kind === 'card') {
     const { card } = item;
     const title = termWithArticle(card);
-    const searchable = fold([title, card.plural, ...card.synonyms].join(' '));
+    const searchable = searchableOf([title, card.plural, ...card.synonyms].join(' '));
     return {
       id: card.id,
       item,
@@ -39,7 +44,7 @@ function entryOf(item: Item): Entry | [] {
   }
   if (item.kind !== 'collocation') return [];
   const { id, phrase, cue, noun } = item.collocation;
-  return { id, item, title: phrase, detail: cue, headword: fold(noun), searchable: fold(phrase) };
+  return { id, item, title: phrase, detail: cue, headword: fold(noun), searchable: searchableOf(phrase) };
 }
 
 export function glossaryOf(items: Iterable<Item>): Entry[] {
