@@ -62,7 +62,9 @@ await runCommand(async () => {
   App      ${origin}:${PORTS.app}
   API      ${apiUrl}
   Inbox    ${backend.inboxUrl}
-  Logins   ${TEST_LOGINS.free.email} and ${TEST_LOGINS.premium.email}, password ${TEST_PASSWORD}
+  Logins   ${TEST_LOGINS.free.email} (free), ${TEST_LOGINS.premium.email} (premium),
+           ${TEST_LOGINS.history.email} (premium, six weeks of history)
+  Password ${TEST_PASSWORD}
   Codes    ${TEST_CODES.valid} (valid), ${TEST_CODES.expired} (expired), ${TEST_CODES.full} (full)
 `);
 

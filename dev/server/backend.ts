@@ -36,7 +36,7 @@ export interface Backend extends MailCatcher {
   context: Context;
 }
 
-const CONTENT_DIR = fileURLToPath(new URL('../../content', import.meta.url));
+export const CONTENT_DIR = fileURLToPath(new URL('../../content', import.meta.url));
 const browserPreview = cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 600 });
 
 /** The real server with the course, a mail catcher, local purchases, and the test logins and codes. */
@@ -57,7 +57,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     cleanups.push(mailCatcher.stop);
 
     await migrateDatabase(db);
-    await importCourse(db, options.course ?? (await loadCourse(contentDir)), { contentDir, mediaDir });
+    const course = options.course ?? (await loadCourse(contentDir));
+    await importCourse(db, course, { contentDir, mediaDir });
     const services: Services = {
       db,
       mediaDir,
@@ -71,7 +72,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ...options.services,
     };
     const server = await createServer(services, [browserPreview]);
-    await seed(server.context);
+    await seed(server.context, course);
     const api = await server.listen(port, host);
     cleanups.push(api.close);
     return { ...mailCatcher, apiUrl: api.url, db, context: server.context, stop };

@@ -1,15 +1,17 @@
-import { addDays, dayOf, preferencesSchema, type LoginRequest } from '@stationsklar/core';
+import { addDays, dayOf, preferencesSchema, type Change, type LoginRequest } from '@stationsklar/core';
 import type { Context } from '@stationsklar/server/context';
 import { institutions, memberships } from '@stationsklar/server/db/schema/access';
 import { getInstitution, type Licence } from '@stationsklar/server/modules/access/institutions';
 import { register, replacePassword } from '@stationsklar/server/modules/accounts/accounts';
 import { isPassword } from '@stationsklar/server/modules/accounts/passwords';
 import { findUserByEmail } from '@stationsklar/server/modules/accounts/users';
+import type { Course } from '@stationsklar/server/modules/authoring/course';
 import { writeChanges } from '@stationsklar/server/modules/sync/write-changes';
+import { historyOf } from '../history';
 import { TEST_CODES, TEST_LOGINS } from '../test-accounts';
 
 /** Safe to repeat: the logins keep their progress, and the codes return to what their names say. */
-export async function seed(context: Context): Promise<void> {
+export async function seed(context: Context, course: Course): Promise<void> {
   const { db } = context;
   const today = dayOf(context.clock());
   const licences: Licence[] = [
@@ -24,13 +26,21 @@ export async function seed(context: Context): Promise<void> {
       .onConflictDoUpdate({ target: institutions.code, set: licence });
   }
 
-  await ensureLogin(context, TEST_LOGINS.free);
-  const userId = await ensureLogin(context, TEST_LOGINS.premium);
+  const preferences = preferencesSchema.parse({ level: 'B2', updatedAt: context.clock().toISOString() });
+  const onboarded: Change[] = [{ collection: 'profile', record: preferences }];
+  await ensureLogin(context, TEST_LOGINS.free, onboarded);
+  const members = [
+    await ensureLogin(context, TEST_LOGINS.premium, onboarded),
+    await ensureLogin(context, TEST_LOGINS.history, historyOf(course, { days: 42, results: 14, today })),
+  ];
   const { id: institutionId } = await getInstitution(db, TEST_CODES.valid);
-  await db.insert(memberships).values({ userId, institutionId }).onConflictDoNothing();
+  await db
+    .insert(memberships)
+    .values(members.map((userId) => ({ userId, institutionId })))
+    .onConflictDoNothing();
 }
 
-async function ensureLogin(context: Context, login: LoginRequest): Promise<string> {
+async function ensureLogin(context: Context, login: LoginRequest, firstRecords: Change[]): Promise<string> {
   const existing = await findUserByEmail(context.db, login.email);
   if (existing) {
     if (!(await isPassword(login.password, existing.passwordHash)))
@@ -39,7 +49,6 @@ async function ensureLogin(context: Context, login: LoginRequest): Promise<strin
   }
   const now = context.clock().toISOString();
   const { profile } = await register(context, { ...login, disclaimerAcceptedAt: now });
-  const onboarded = preferencesSchema.parse({ level: 'B2', onboarded: true, updatedAt: now });
-  await writeChanges(context.db, profile.id, [{ collection: 'profile', record: onboarded }]);
+  await writeChanges(context.db, profile.id, firstRecords);
   return profile.id;
 }
