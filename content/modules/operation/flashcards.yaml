@@ -206,7 +206,7 @@
   term: Periduralkatheter
   article: der
   plural: Periduralkatheter
-  definition: Feiner Schlauch an der Wirbelsäule, über den ein Betäubungsmittel läuft
+  definition: Feiner Schlauch an der Wirbelsäule, über den ein Mittel gegen Schmerzen läuft
   synonyms: [Schmerzkatheter im Rücken, PDK]
   example: Mit dem Periduralkatheter ist sie fast schmerzfrei.
 - id: blasenverweilkatheter
