@@ -59,7 +59,7 @@ turns:
   - id: grund
     topic: Aufnahmegrund
     task: Fragen Sie nach dem Aufnahmegrund.
-    partnerLine: Ursula Engelhardt, 4. Mai 1947. Ich wollte ja gar nicht kommen, aber meine Hausärztin hat darauf bestanden.
+    partnerLine: Ursula Engelhardt, 4. Mai 1947. Ich wollte ja gar nicht kommen, aber meine Hausärztin hat nicht lockergelassen.
     options:
       - id: a
         text: Gut, dass Sie trotzdem da sind. Erzählen Sie mal, welche Beschwerden haben Sie?
@@ -79,7 +79,7 @@ turns:
         fault: misheard
         mark: von sich aus gekommen
         reaction: Ich? Nein, ich wäre lieber zu Hause geblieben.
-        tip: „Sie hat darauf bestanden“ heißt, die Hausärztin wollte es unbedingt. Die Patientin wollte nicht.
+        tip: „Sie hat nicht lockergelassen“ heißt, die Hausärztin wollte es unbedingt. Die Patientin wollte nicht.
   - id: beginn
     topic: Beginn
     task: Fragen Sie nach dem Beginn.

@@ -7,6 +7,7 @@ facts:
   - { label: Trinken, text: "Höchstens 1500 ml am Tag, wegen Herzschwäche. Noch übrig sind 150 ml." }
   - { label: Essen, text: "Wunschkost, Zwischenmahlzeiten sind erlaubt" }
   - { label: Schlafmittel, text: Nicht angeordnet. Die Dienstärztin ist erreichbar. }
+  - { label: Ausstattung, text: Radio am Bett. Kopfhörer und Ohrstöpsel gibt es auf der Station. }
   - { label: Nächster Rundgang, text: Um 4 Uhr }
 turns:
   - id: wach
@@ -93,7 +94,7 @@ turns:
       - id: b
         text: Ihr Herz ist zurzeit schwach. Deshalb Sie bekommen schnell zu viel Wasser in den Beinen.
         quality: ok
-        criteria: { content: 2, register: 1, clarity: 1 }
+        criteria: { content: 2, register: 1, clarity: 2 }
         fault: grammar
         mark: Deshalb Sie bekommen
         tip: Nach „deshalb“ kommt sofort das Verb. Richtig ist „Deshalb bekommen Sie …“
