@@ -54,7 +54,7 @@ export function historyOf(
 
   // Today's answers fall on midnight, so that no stamp lies in the future.
   learner.sitDown(startOfDay(today), 0, 1);
-  learner.practise(lessons.shift() ?? []);
+  learner.practise(lessons.shift() ?? nth(lessonsOf(course), 0));
   const conversations = course.modules.flatMap(({ content }) => content.dialogues);
   const open = nth(
     conversations,

@@ -95,7 +95,7 @@ function courseModule(id, order) {
           direction: 'toPatient',
           patientText: text,
           technicalText: text,
-          distractors: [text, text],
+          distractors: [`${text} (falsch 1)`, `${text} (falsch 2)`],
           keyTerms: [],
         },
       ],
