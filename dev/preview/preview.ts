@@ -9,11 +9,20 @@ import express from 'express';
 export const PREVIEW_API_URL = 'http://api.localhost';
 
 /** Exports the optimised web build of the dev app. */
-export async function buildPreview(outDir: string): Promise<void> {
+export function buildPreview(outputDirectory: string): Promise<void> {
+  return exportApp(dirname(import.meta.dirname), 'web', outputDirectory);
+}
+
+/** Runs `expo export` on the Expo project in `projectDirectory`, with `PREVIEW_API_URL` as its API URL. */
+export async function exportApp(
+  projectDirectory: string,
+  platform: 'web' | 'android',
+  outputDirectory: string,
+): Promise<void> {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const args = ['export', '--platform', 'web', '--output-dir', resolve(outDir)];
+  const args = ['export', '--platform', platform, '--output-dir', resolve(outputDirectory)];
   await promisify(execFile)(process.execPath, [cli, ...args], {
-    cwd: dirname(import.meta.dirname),
+    cwd: projectDirectory,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: PREVIEW_API_URL },
   });
 }
