@@ -13,7 +13,12 @@ const INPUTS = {
   retypedEmail: { inputMode: 'email', autoComplete: 'off' },
   password: { secureTextEntry: true, autoComplete: 'current-password' },
   newPassword: { secureTextEntry: true, autoComplete: 'new-password' },
-  mailedCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  // The default label of the accessory button above the iOS number pad is English.
+  mailedCode: {
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code',
+    inputAccessoryViewButtonLabel: 'Weiter',
+  },
   code: { autoCapitalize: 'characters', autoComplete: 'off' },
 } satisfies Record<string, TextInputProps>;
 

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +8,6 @@ import { IconButton } from './Button';
 import { Scroller } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
 interface Props {
   title: string;
@@ -38,7 +38,7 @@ export function PanelPage({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
       <Pressable
         aria-hidden
         tabIndex={-1}

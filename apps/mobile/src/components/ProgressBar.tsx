@@ -3,32 +3,33 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { motionMs, radius, useColors, type Tone } from '../theme';
 
-const FILL = { transitionProperty: 'width', transitionDuration: motionMs.fill } as const;
+const FILL_TRANSITION = { transitionProperty: 'width', transitionDuration: motionMs.fill } as const;
 
 interface Props {
   /** From 0 to 1. */
-  share: number;
+  fraction: number;
   label: string;
   tone?: Tone;
 }
 
-export function ProgressBar({ share, label, tone = 'brand' }: Props): ReactElement {
+export function ProgressBar({ fraction, label, tone = 'brand' }: Props): ReactElement {
   const colors = useColors();
-  const isStill = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(share * 100)}
+      aria-valuenow={Math.round(fraction * 100)}
       style={[styles.track, { backgroundColor: colors.border }]}
     >
       <Animated.View
         style={[
           styles.fill,
-          !isStill && FILL,
-          { width: `${share * 100}%`, backgroundColor: colors[tone].bar },
+          !isMotionReduced && FILL_TRANSITION,
+          { width: `${fraction * 100}%`, backgroundColor: colors[tone].bar },
         ]}
       />
     </View>

@@ -3,24 +3,29 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { motionMs } from '../theme';
 
-const SinkingPressable = Animated.createAnimatedComponent(Pressable);
-const SINK = { transitionProperty: 'transform', transitionDuration: motionMs.press } as const;
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESS_TRANSITION = { transitionProperty: 'transform', transitionDuration: motionMs.press } as const;
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The base of everything that can be tapped: it sinks two points while it is held. */
+/** Base of every pressable control. Translates down by 2 points while pressed. */
 export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
-  const [isHeld, setHeld] = useState(false);
-  const isStill = useReducedMotion();
+  const [isPressed, setPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
   return (
-    <SinkingPressable
+    <AnimatedPressable
       role="button"
-      onPressIn={() => setHeld(true)}
-      onPressOut={() => setHeld(false)}
-      style={[style, !isStill && SINK, { transform: [{ translateY: isHeld ? 2 : 0 }] }]}
+      accessibilityLanguage="de"
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[
+        style,
+        !isMotionReduced && PRESS_TRANSITION,
+        { transform: [{ translateY: isPressed ? 2 : 0 }] },
+      ]}
       {...rest}
     />
   );

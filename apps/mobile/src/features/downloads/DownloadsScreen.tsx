@@ -73,7 +73,7 @@ export function DownloadsScreen(): ReactElement {
           title={isComplete ? 'Alles ist offline verfügbar' : 'Auf diesem Gerät'}
           detail={`${megabytes(loadedBytes)} von ${megabytes(bytes)}`}
         >
-          <ProgressBar share={loadedBytes / bytes || 0} label="Heruntergeladen" tone="blue" />
+          <ProgressBar fraction={loadedBytes / bytes || 0} label="Heruntergeladen" tone="blue" />
         </Media>
         {!isComplete && (
           <Button
@@ -153,7 +153,7 @@ function DownloadRow({
         detail={`${isComplete ? 'Offline verfügbar' : unfinished} · ${megabytes(bytes)}`}
         trailing={button}
       >
-        {isLoading && <ProgressBar share={loadedBytes / bytes || 0} label="Heruntergeladen" tone="blue" />}
+        {isLoading && <ProgressBar fraction={loadedBytes / bytes || 0} label="Heruntergeladen" tone="blue" />}
       </Media>
     </Card>
   );

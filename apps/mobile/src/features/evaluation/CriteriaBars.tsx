@@ -20,7 +20,7 @@ export function CriteriaBars({ scores }: Pick<Score, 'scores'>): ReactElement {
             </Text>
             <Row gap="sm" style={styles.measure}>
               <Stack grow>
-                <ProgressBar share={scores[criterion] / 100} label={name} tone={tone} />
+                <ProgressBar fraction={scores[criterion] / 100} label={name} tone={tone} />
               </Stack>
               <Text variant="label" style={[styles.figure, { minWidth: 46 * fontScale }]}>
                 {percent(Math.round(scores[criterion]))}

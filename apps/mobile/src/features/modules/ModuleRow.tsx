@@ -33,7 +33,7 @@ export function ModuleRow({ module }: { module: CourseModule }): ReactElement {
         if (!isUnlocked) navigation.navigate('Paywall');
       }}
     >
-      {share > 0 && <ProgressBar share={share} label="Fortschritt im Modul" />}
+      {share > 0 && <ProgressBar fraction={share} label="Fortschritt im Modul" />}
     </ListRow>
   );
 }

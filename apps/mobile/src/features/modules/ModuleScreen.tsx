@@ -59,7 +59,7 @@ export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>)
       </Row>
       <Text ink="muted">{module.summary}</Text>
       <Row>
-        <ProgressBar share={moduleShare(module, records)} label="Fortschritt im Modul" />
+        <ProgressBar fraction={moduleShare(module, records)} label="Fortschritt im Modul" />
         <View>
           <Text
             variant="label"

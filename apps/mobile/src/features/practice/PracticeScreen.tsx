@@ -84,7 +84,7 @@ function KindTile({ kind }: { kind: ExerciseKind }): ReactElement {
       <PictureTile name={picture} tone={tone} />
       <Text variant="strong">{title}</Text>
       <Spacer />
-      <ProgressBar share={share} label="Schon geübt" tone={tone} />
+      <ProgressBar fraction={share} label="Schon geübt" tone={tone} />
       <Text variant="caption" ink="muted">{`${percent(Math.floor(share * 100))} geübt`}</Text>
     </TouchableCard>
   );

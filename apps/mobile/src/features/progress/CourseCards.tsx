@@ -24,7 +24,7 @@ export function CourseCards({ standing: { cards, modules } }: { standing: Course
           detail="Sicher ist eine Karte, die erst nach 8 Tagen oder später wiederkommt."
         >
           {cards.seen > 0 && (
-            <ProgressBar share={cards.mastered / cards.seen} label="Sichere Karten" tone="blue" />
+            <ProgressBar fraction={cards.mastered / cards.seen} label="Sichere Karten" tone="blue" />
           )}
         </Media>
       </Card>
@@ -47,7 +47,7 @@ export function CourseCards({ standing: { cards, modules } }: { standing: Course
                 </Text>
               </View>
             </Row>
-            <ProgressBar share={share} label={title} />
+            <ProgressBar fraction={share} label={title} />
           </Stack>
         ))}
       </Card>

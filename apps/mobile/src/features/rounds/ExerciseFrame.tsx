@@ -18,7 +18,7 @@ export function ExerciseFrame({ run: { round, step }, corner, children }: Props)
   return (
     <Page>
       <TopBar closes>
-        <ProgressBar share={round.answers.length / total} label="Fortschritt in dieser Runde" />
+        <ProgressBar fraction={round.answers.length / total} label="Fortschritt in dieser Runde" />
         <View>{corner ?? <Text variant="label" ink="muted">{`${step + 1}/${total}`}</Text>}</View>
       </TopBar>
       {children}

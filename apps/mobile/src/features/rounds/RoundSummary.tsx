@@ -49,7 +49,7 @@ export function RoundSummary({ run, title, text, stats, offer, children }: Props
             title={`${counted(current, 'Tag', 'Tage')} in Folge`}
             detail={done >= goal ? 'Tagesziel erreicht!' : `Tagesziel: ${done} von ${goal} Übungen`}
           >
-            <ProgressBar share={Math.min(done / goal, 1)} label="Tagesziel" tone="amber" />
+            <ProgressBar fraction={Math.min(done / goal, 1)} label="Tagesziel" tone="amber" />
           </Media>
         </Card>
       </FadeUp>
