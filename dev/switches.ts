@@ -1,9 +1,11 @@
-/** The localStorage keys through which a person or a test steers and observes the browser's stand-ins. */
+/** The localStorage keys that configure the dev app's fake services and expose their state. */
 export const SWITCHES = {
   /** Set to `refuse`, `cancel` or `delay`. */
   store: 'dev.store',
+  /** The fake store's purchases, as a JSON array of `StoreEntitlement`. */
+  purchases: 'dev.store.purchases',
   /** Set to `denied` to refuse the permission. */
   notifications: 'dev.notifications',
-  /** Holds the scheduled reminder. */
+  /** The scheduled reminder, as JSON. */
   reminder: 'dev.reminder',
 } as const;

@@ -3,24 +3,24 @@ import type { KeyValueStore } from '@stationsklar/mobile/src/services/storage';
 import { issueLocalReceipt, LOCAL_PRODUCTS } from '../local-store';
 import { SWITCHES } from '../switches';
 
-const OWNED = 'dev.store.owned';
-
-/** A store that sells fixed products for nothing. A switch makes it refuse, cancel or delay. */
+/** A fake store without payment. `SWITCHES.store` makes it refuse, cancel or delay purchases. */
 export function createLocalBilling(storage: KeyValueStore): Billing {
-  const owned = async (): Promise<StoreEntitlement[]> => JSON.parse((await storage.getItem(OWNED)) ?? '[]');
-  const concluded = async (): Promise<StoreEntitlement[]> =>
-    (await storage.getItem(SWITCHES.store)) === 'delay' ? [] : owned();
+  const readPurchases = async (): Promise<StoreEntitlement[]> =>
+    JSON.parse((await storage.getItem(SWITCHES.purchases)) ?? '[]');
+  const readCompletedPurchases = async (): Promise<StoreEntitlement[]> =>
+    (await storage.getItem(SWITCHES.store)) === 'delay' ? [] : readPurchases();
   return {
     getProducts: async () => LOCAL_PRODUCTS,
     async purchase(productId) {
-      const behaviour = await storage.getItem(SWITCHES.store);
-      if (behaviour === 'refuse') throw new Error('The store refused the payment');
-      if (behaviour === 'cancel') return { status: 'cancelled' };
-      const bought = { productId, receipt: issueLocalReceipt(productId) };
-      await storage.setItem(OWNED, JSON.stringify([...(await owned()), bought]));
-      return behaviour === 'delay' ? { status: 'delayed' } : { status: 'purchased', ...bought };
+      const mode = await storage.getItem(SWITCHES.store);
+      if (mode === 'refuse')
+        throw new Error(`Purchase of ${productId} failed: ${SWITCHES.store} is "refuse"`);
+      if (mode === 'cancel') return { status: 'cancelled' };
+      const purchase = { productId, receipt: issueLocalReceipt(productId) };
+      await storage.setItem(SWITCHES.purchases, JSON.stringify([...(await readPurchases()), purchase]));
+      return mode === 'delay' ? { status: 'delayed' } : { status: 'purchased', ...purchase };
     },
-    restore: concluded,
-    getEntitlements: concluded,
+    restore: readCompletedPurchases,
+    getEntitlements: readCompletedPurchases,
   };
 }

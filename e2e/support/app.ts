@@ -3,117 +3,145 @@ import { goodReplyOf, type LoginRequest, type Turn } from '@stationsklar/core';
 
 type Name = string | RegExp;
 type Mode = 'Erst sprechen' | 'Nur hören';
+type Tab = 'Start' | 'Üben' | 'Prüfung' | 'Fortschritt' | 'Profil';
 
-/** Finds things as a learner or her screen reader does: by role and German label. */
+/** Removes soft hyphens and collapses whitespace. */
+function normalizeText(text: string) {
+  return text.replaceAll('\u00AD', '').replace(/\s+/g, ' ').trim();
+}
+
+/** Locates elements inside `root` by accessibility role and exact German label. */
 class View {
   constructor(readonly root: Locator) {}
 
-  role = (role: Parameters<Page['getByRole']>[0], name?: Name) =>
+  getByRole = (role: Parameters<Page['getByRole']>[0], name?: Name) =>
     this.root.getByRole(role, { name, exact: true });
-  button = (name: Name) => this.role('button', name);
-  heading = (name: Name) => this.role('heading', name);
-  field = (label: string) => this.role('textbox', label);
-  alert = (text: Name) => this.role('alert').filter({ hasText: text });
-  text = (text: Name) => this.root.getByText(text, { exact: true }).filter({ visible: true });
-  /** A button of several lines, by one of them. */
-  row = (line: Name) =>
-    this.role('button').filter({ has: this.root.page().getByText(line, { exact: true }) });
-  toggle = (title: string) => this.role('switch').filter({ hasText: title });
-  tap = (name: Name) => this.button(name).click();
+  getButton = (name: Name) => this.getByRole('button', name);
+  getHeading = (name: Name) => this.getByRole('heading', name);
+  getField = (label: string) => this.getByRole('textbox', label);
+  /** Matches a substring of the alert's text. */
+  getAlert = (text: Name) => this.getByRole('alert').filter({ hasText: text });
+  getText = (text: Name) => this.root.getByText(text, { exact: true }).filter({ visible: true });
+  /** Locates a multi-line button by one complete line of its text. */
+  getRow = (line: Name) =>
+    this.getByRole('button').filter({ has: this.root.page().getByText(line, { exact: true }) });
+  getSwitch = (title: string) => this.getByRole('switch').filter({ hasText: title });
+  tapButton = (name: Name) => this.getButton(name).click();
 
-  async submit(values: Record<string, string>, buttonName: string) {
-    for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
-    await this.tap(buttonName);
+  /** Fills the fields that `values` maps by label, then taps `buttonName`. */
+  async submitForm(values: Record<string, string>, buttonName: string) {
+    for (const [label, value] of Object.entries(values)) await this.getField(label).fill(value);
+    await this.tapButton(buttonName);
   }
 }
 
+/** Page object for the whole app. */
 export class App extends View {
   constructor(readonly page: Page) {
     super(page.locator('body'));
   }
 
-  dialog = (title: string) => new View(this.role('dialog', title));
-  choices = () => this.role('group', 'Antworten').getByRole('button');
-  choose = (text: string) => new View(this.role('group', 'Antworten')).tap(text);
-  openTab = (name: 'Start' | 'Üben' | 'Prüfung' | 'Fortschritt' | 'Profil') => this.role('tab', name).click();
-  expectHome = () => expect(this.role('img', /^Tagesziel:/)).toBeVisible();
+  getDialog = (title: string) => new View(this.getByRole('dialog', title));
+  getChoices = () => this.getByRole('group', 'Antworten').getByRole('button');
+  selectChoice = (text: string) => new View(this.getByRole('group', 'Antworten')).tapButton(text);
+  openTab = (name: Tab) => this.getByRole('tab', name).click();
+  expectHome = () => expect(this.getByRole('img', /^Tagesziel:/)).toBeVisible();
 
-  /** Also stands for killing the app and opening it again. */
+  /** Loads the page. A second call is equivalent to killing and restarting the app. */
   launch = () => this.page.goto('/');
 
-  /** Taps one row after the other. */
-  async open(...lines: Name[]) {
-    for (const line of lines) await this.row(line).click();
-  }
-
-  async openSettings(...lines: Name[]) {
-    await this.openTab('Profil');
-    await this.open('Einstellungen', ...lines);
+  /** Taps the rows that contain `lines`, in order. */
+  async tapRows(...lines: Name[]) {
+    for (const line of lines) await this.getRow(line).click();
   }
 
   submitLogin = ({ email, password }: LoginRequest) =>
-    this.submit({ 'E-Mail-Adresse': email, Passwort: password }, 'Anmelden');
+    this.submitForm({ 'E-Mail-Adresse': email, Passwort: password }, 'Anmelden');
 
   async signIn(login: LoginRequest) {
     await this.launch();
-    await this.tap('Anmelden');
+    await this.tapButton('Anmelden');
     await this.submitLogin(login);
     await this.expectHome();
   }
 
-  async register({ email, password }: LoginRequest) {
+  async registerAccount({ email, password }: LoginRequest) {
     await this.launch();
-    await this.tap('Konto erstellen');
-    await this.role('checkbox').click();
-    await this.submit({ 'E-Mail-Adresse': email, Passwort: password }, 'Konto erstellen');
+    await this.tapButton('Konto erstellen');
+    await this.getByRole('checkbox').click();
+    await this.submitForm({ 'E-Mail-Adresse': email, Passwort: password }, 'Konto erstellen');
+  }
+
+  async signOut() {
+    await this.openTab('Profil');
+    await this.tapButton('Abmelden');
+    await expect(this.getButton('Konto erstellen')).toBeVisible();
+  }
+
+  async openSettings(...lines: Name[]) {
+    await this.openTab('Profil');
+    await this.tapRows('Einstellungen', ...lines);
+  }
+
+  redeemCode = (code: string) => this.submitForm({ 'Code Ihrer Einrichtung': code }, 'Code einlösen');
+
+  waitForDownload = () => expect(this.getText('Offline verfügbar')).toBeVisible({ timeout: 60_000 });
+
+  /** Opens a module or an exam case, which starts its download, and waits for completion. */
+  async openAndWaitForDownload({ title }: { title: string }) {
+    await this.tapRows(title);
+    await this.waitForDownload();
+  }
+
+  /** Closes the current exercise and its module screen. */
+  async leaveModule() {
+    await this.tapButton('Schließen');
+    await this.tapButton('Zurück');
   }
 
   async startConversation(module: { title: string }, dialogue: { title: string }, mode?: Mode) {
-    await this.open(module.title, dialogue.title);
-    if (mode) await this.toggle(mode).click();
-    await this.tap('Gespräch starten');
+    await this.tapRows(module.title, dialogue.title);
+    if (mode) await this.getSwitch(mode).click();
+    await this.tapButton('Gespräch starten');
   }
 
-  /** Starts Part 1 of the case. */
+  /** Starts Part 1 of `examCase`. */
   async startSimulation(examCase: { title: string }, mode?: Mode) {
     await this.openTab('Prüfung');
-    await this.open(examCase.title);
-    if (mode) await this.toggle(mode).click();
-    await this.tap('Simulation starten');
+    await this.tapRows(examCase.title);
+    if (mode) await this.getSwitch(mode).click();
+    await this.tapButton('Simulation starten');
   }
 
-  /** Answers turns of a simulation, which moves on by itself. */
-  async answer(turns: Turn[], pick = goodReplyOf) {
-    for (const turn of turns) await this.choose(pick(turn).text);
+  /** A simulation shows no feedback, so each reply advances to the next turn. */
+  async answerSimulationTurns(turns: Turn[], selectReply = goodReplyOf) {
+    for (const turn of turns) await this.selectChoice(selectReply(turn).text);
   }
 
-  /** Answers turns that get feedback. */
-  async converse(turns: Turn[], pick = goodReplyOf) {
+  /** Selects a reply and dismisses its feedback for each of `turns`. */
+  async answerConversationTurns(turns: Turn[], selectReply = goodReplyOf) {
     for (const turn of turns) {
-      await this.choose(pick(turn).text);
-      await this.next();
+      await this.selectChoice(selectReply(turn).text);
+      await this.tapContinue();
     }
   }
 
-  /** Leaves the feedback for the next step. */
-  async next() {
-    await this.tap('Weiter');
-    await expect(this.button('Weiter')).toBeHidden();
+  /** Taps "Weiter" and waits until the next step has replaced it. */
+  async tapContinue() {
+    await this.tapButton('Weiter');
+    await expect(this.getButton('Weiter')).toBeHidden();
   }
 
-  /** Rounds are shuffled. This tells which of the items is being asked, by the lines that it shows. */
-  async asked<T>(items: T[], linesOf: (item: T) => string[]) {
-    const plain = (text: string) =>
-      text
-        .replace(/\u00AD/g, '')
-        .replace(/\s+/g, ' ')
-        .trim();
-    let shown: T[];
+  /** Rounds are shuffled: returns the only one of `items` whose lines from `getLines` are all on screen. */
+  async findDisplayedItem<T>(items: T[], getLines: (item: T) => string[]) {
+    let matches: T[];
     await expect(async () => {
-      const lines = (await this.role('main').innerText()).split('\n').map(plain);
-      shown = items.filter((item) => linesOf(item).every((line) => lines.includes(plain(line))));
-      expect(shown).toHaveLength(1);
+      const screenLines = (await this.getByRole('main').innerText()).split('\n').map(normalizeText);
+      matches = items.filter((item) =>
+        getLines(item).every((line) => screenLines.includes(normalizeText(line))),
+      );
+      expect(matches).toHaveLength(1);
     }).toPass({ timeout: 20_000, intervals: [50] });
-    return shown[0];
+    return matches[0];
   }
 }

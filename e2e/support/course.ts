@@ -2,7 +2,7 @@ import type { Quality, Turn } from '@stationsklar/core';
 import { loadCourse } from '@stationsklar/server/modules/authoring/load-course';
 import { CONTENT_DIR } from '../../dev/server/backend';
 
-// Tests look every text up here and quote none, so that editing the course breaks no test.
+// Tests read all course text from here, so a content edit needs no test change.
 export const contentDir = process.env.CONTENT_DIR || CONTENT_DIR;
 export const course = await loadCourse(contentDir);
 
@@ -15,6 +15,6 @@ export const [conversation] = freeModule.content.dialogues;
 export const shortCase = course.cases.find(({ parts }) => parts.every(({ turns }) => turns.length === 5));
 export const fullCase = course.cases.find((examCase) => examCase !== shortCase);
 
-export const replyOf = (turn: Turn, quality: Quality) =>
+export const findReply = (turn: Turn, quality: Quality) =>
   turn.options.find((reply) => reply.quality === quality);
-export const weakReplyOf = (turn: Turn) => replyOf(turn, 'unclear') ?? replyOf(turn, 'ok');
+export const findWeakReply = (turn: Turn) => findReply(turn, 'unclear') ?? findReply(turn, 'ok');

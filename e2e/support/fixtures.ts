@@ -1,21 +1,23 @@
 import { test as base, expect } from '@playwright/test';
 import { chromiumOptions } from '../../dev/preview/chromium';
 import { App } from './app';
+import { installAudioSpy, type AudioSpy } from './audio-spy';
+import { setUpMicrophone, type Microphone } from './microphone';
 import { setUpPhone, type Phone } from './phone';
-import { NOON, startServer, type Server } from './server';
-import { listenTo, type Speaker } from './speaker';
+import { startServer, type Server } from './server';
 
 interface Fixtures {
   app: App;
   phone: Phone;
-  speaker: Speaker;
-  /** Creates an account, free unless told otherwise, and signs it in as far as Home. */
-  newLearner: Server['createAccount'];
+  audioSpy: AudioSpy;
+  microphone: Microphone;
+  /** Creates an account (free unless `premium` is set), signs in and waits for Home. */
+  signInNewAccount: Server['createAccount'];
 }
 
 export const test = base.extend<Fixtures, { server: Server }>({
   server: [
-    // Playwright reads a fixture's needs from this pattern.
+    // Playwright parses this destructuring pattern to find the fixture's dependencies.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startServer();
@@ -29,16 +31,17 @@ export const test = base.extend<Fixtures, { server: Server }>({
 
   phone: [
     async ({ page, server }, provide) => {
-      server.setClock(NOON);
+      await server.resetState();
       const phone = await setUpPhone(page, server);
       await provide(phone);
-      expect(phone.errors, 'errors in the browser').toEqual([]);
+      expect(phone.errors, 'uncaught exceptions and console errors').toEqual([]);
     },
     { auto: true },
   ],
-  speaker: [async ({ page }, provide) => provide(await listenTo(page)), { auto: true }],
+  audioSpy: async ({ page }, provide) => provide(await installAudioSpy(page)),
+  microphone: async ({ page }, provide) => provide(await setUpMicrophone(page)),
   app: ({ page }, provide) => provide(new App(page)),
-  newLearner: ({ app, server }, provide) =>
+  signInNewAccount: ({ app, server }, provide) =>
     provide(async (options) => {
       const account = await server.createAccount(options);
       await app.signIn(account);

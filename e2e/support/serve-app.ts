@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildPreview, servePreview } from '../../dev/preview/preview';
 
-/** Serves a build of this run's own, or the finished one that PREVIEW_DIR names. */
+/** Serves the existing build in PREVIEW_DIR or, if that is unset, a new build in a temporary directory. */
 export default async function serveApp() {
-  const ownDir = await mkdtemp(join(tmpdir(), 'stationsklar-preview-'));
-  if (!process.env.PREVIEW_DIR) await buildPreview(ownDir);
-  const preview = await servePreview(process.env.PREVIEW_DIR || ownDir);
+  const tempDir = await mkdtemp(join(tmpdir(), 'stationsklar-preview-'));
+  if (!process.env.PREVIEW_DIR) await buildPreview(tempDir);
+  const preview = await servePreview(process.env.PREVIEW_DIR || tempDir);
   process.env.PREVIEW_URL = preview.url;
-  return () => Promise.all([preview.close(), rm(ownDir, { recursive: true })]);
+  return () => Promise.all([preview.close(), rm(tempDir, { recursive: true })]);
 }

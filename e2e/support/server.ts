@@ -1,15 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { packChanges, type Change, type Preferences } from '@stationsklar/core';
-import { registerAt } from '../../apps/server/test/client';
+import { packChanges, type Change, type Dialogue, type Preferences } from '@stationsklar/core';
+import type { Course } from '@stationsklar/server/modules/authoring/course';
+import { flattenCourse } from '@stationsklar/server/modules/authoring/flatten-course';
+import { importCourse } from '@stationsklar/server/modules/content/import-course';
+import { clientOf, deviceOf, registerAt } from '../../apps/server/test/client';
 import { startBackend } from '../../dev/server/backend';
 import { databaseUrlOf, dropDatabase } from '../../dev/server/postgres';
 import { TEST_CODES, TEST_PASSWORD } from '../../dev/test-accounts';
 import { contentDir, course } from './course';
 
-/** Every test starts at noon on this day, in the browser and on the server, and time runs on from there. */
 export const TODAY = '2027-03-17';
-export const NOON = new Date(`${TODAY}T12:00:00+01:00`);
+/** The browser's and the server's clock start here in every test and then run in real time. */
+export const START_TIME = new Date(`${TODAY}T12:00:00+01:00`);
 
 interface AccountOptions {
   premium?: boolean;
@@ -19,33 +22,60 @@ interface AccountOptions {
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
-/** The real server and course, on a throwaway database. */
+/** Starts the real server with the course on a temporary database. */
 export async function startServer() {
-  let aheadMs = NOON.getTime() - Date.now();
-  const now = () => new Date(Date.now() + aheadMs);
+  let clockOffsetMs = START_TIME.getTime() - Date.now();
+  const getTime = () => new Date(Date.now() + clockOffsetMs);
   const databaseUrl = databaseUrlOf(`stationsklar_e2e_${randomBytes(6).toString('hex')}`);
-  const backend = await startBackend({ databaseUrl, contentDir, course, services: { clock: now } });
+  const backend = await startBackend({ databaseUrl, contentDir, course, services: { clock: getTime } });
+
+  let importedCourse = course;
+  async function replaceCourse(replacement: Course) {
+    importedCourse = replacement;
+    await importCourse(backend.db, replacement, { contentDir, mediaDir: backend.context.mediaDir });
+  }
+
+  const requestLogin = (email: string, password: string) =>
+    clientOf(backend.apiUrl)('POST /auth/login', { email, password });
 
   return {
     ...backend,
-    now,
-    setClock: (moment: Date) => void (aheadMs = moment.getTime() - Date.now()),
+    getTime,
+    requestLogin,
+    advanceClock(durationMs: number) {
+      clockOffsetMs += durationMs;
+    },
+    /** Imports a copy of the course in which `dialogue` replaces the one with the same id. */
+    async replaceDialogue(dialogue: Dialogue) {
+      const copy = structuredClone(course);
+      const original = flattenCourse(copy).dialogues.find(({ id }) => id === dialogue.id);
+      Object.assign(original, dialogue);
+      await replaceCourse(copy);
+    },
+    /** Reverts the previous test's changes to the clock and the course. */
+    async resetState() {
+      if (importedCourse !== course) await replaceCourse(course);
+      clockOffsetMs = START_TIME.getTime() - Date.now();
+    },
     stop: () => backend.stop().then(() => dropDatabase(databaseUrl)),
 
-    /** A new account that is past onboarding, made through the API. */
+    /** Creates an account through the API, with onboarding completed by default. */
     async createAccount({ premium, preferences, records = [] }: AccountOptions = {}) {
       const device = await registerAt(backend.apiUrl, { password: TEST_PASSWORD });
       if (premium) await device.call('POST /institution/redeem', { code: TEST_CODES.valid });
       const packed = packChanges(records);
-      const profile = { level: 'B2', ...packed.profile, ...preferences, updatedAt: now().toISOString() };
+      const profile = { level: 'B2', ...packed.profile, ...preferences, updatedAt: getTime().toISOString() };
       const { rejected } = await device.sync({ ...packed, profile });
-      if (rejected.length > 0) throw new Error(`The server rejected ${JSON.stringify(rejected)}`);
+      expect(rejected, 'initial records rejected by PUT /sync').toEqual([]);
       return {
         ...device,
         password: TEST_PASSWORD,
-        /** Waits until the server holds these records, in the shape of a sync's answer. */
-        expectStored: (expected: Record<string, unknown>) =>
-          expect.poll(() => device.sync(), { intervals: [250] }).toMatchObject(expected),
+        /** Polls until the account's full sync response matches `expected`. */
+        async expectServerState(expected: Record<string, unknown>) {
+          // Signs in again, because the test may have expired or revoked the first session.
+          const { sync } = deviceOf(backend.apiUrl, await requestLogin(device.email, TEST_PASSWORD));
+          await expect.poll(sync, { intervals: [200] }).toMatchObject(expected);
+        },
       };
     },
   };
