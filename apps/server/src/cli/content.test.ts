@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
-import { edited, TALK, voiced, writeSample } from '../modules/authoring/test/sample-course';
+import { edited, TALK, writePlaceholderClips, writeSample } from '../modules/authoring/test/sample-course';
 import { runProgram } from '../modules/speech/run-program';
 
 const run = (command, dir) =>
@@ -13,7 +13,9 @@ const run = (command, dir) =>
   ]);
 
 test('content:check passes a small sound course', async () => {
-  expect(await run('check', await voiced(await writeSample()))).toMatch(/Flashcards: 2\n[^]*No faults\./);
+  expect(await run('check', await writePlaceholderClips(await writeSample()))).toMatch(
+    /Flashcards: 2\n[^]*No faults\./,
+  );
 });
 
 test('content:check fails with the faults and no stack', async () => {

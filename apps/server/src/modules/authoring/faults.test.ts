@@ -14,7 +14,7 @@ import {
   SECOND_MODULE,
   TALK,
   VERBS,
-  voiced,
+  writePlaceholderClips,
   writeSample,
 } from './test/sample-course';
 
@@ -121,7 +121,7 @@ test('refuses a module with nothing to do, and a folder with no course', async (
 });
 
 test('names a missing clip and an unused one', async () => {
-  const dir = await voiced(await writeSample());
+  const dir = await writePlaceholderClips(await writeSample());
   const [card] = (await loadCourse(dir)).modules[0].content.flashcards;
   await rm(join(dir, 'audio', `${card.exampleAudioKey}.mp3`));
   await writeFile(join(dir, 'audio', 'old.mp3'), '');

@@ -2,9 +2,17 @@ import { moduleContentSchema } from '@stationsklar/core';
 import { expect, test } from 'vitest';
 import { recordingNameOf } from '../speech/clips';
 import { loadCourse, readDraft } from './load-course';
-import { CARDS, edited, SAMPLE, SECOND_MODULE, TALK, voiced, writeSample } from './test/sample-course';
+import {
+  CARDS,
+  edited,
+  SAMPLE,
+  SECOND_MODULE,
+  TALK,
+  writePlaceholderClips,
+  writeSample,
+} from './test/sample-course';
 
-const load = async (changes?) => loadCourse(await voiced(await writeSample(changes)));
+const load = async (changes?) => loadCourse(await writePlaceholderClips(await writeSample(changes)));
 const conversationOf = async (changes?) => (await load(changes)).modules[0].content.dialogues[0];
 
 test('gives the content in the shape of the API, with opaque ids that never change', async () => {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Pronouncer } from './pronunciation';
 import { shortHash } from './short-hash';
-import { voiceOf, type Role, type Voice, type VoiceSettings } from './voices';
+import { getVoice, type Role, type Voice, type VoiceSettings } from './voices';
 
 const KEY_LENGTH = 12;
 
@@ -39,7 +39,7 @@ export function recordingNameOf({ item, part }: Utterance): string {
 /** The key follows from all that shapes the sound, so a clip can be cached for ever. */
 export function clipOf(utterance: Utterance, { settings, pronounce, recordings }: Speech): Clip {
   const recording = recordings.get(recordingNameOf(utterance));
-  const voice = voiceOf(settings, utterance.role);
+  const voice = getVoice(settings, utterance.role);
   const spoken = pronounce(utterance.text, voice.engine);
   const sound = recording ? [recording.hash, utterance.text] : [voice, spoken];
   const key = shortHash(JSON.stringify(sound), KEY_LENGTH);

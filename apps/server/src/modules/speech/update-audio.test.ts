@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promis
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { MIN_CLIP_BYTES } from './plan';
 import { updateAudio } from './update-audio';
 
 let audioDir;
@@ -10,7 +11,7 @@ beforeEach(async () => {
   return () => rm(audioDir, { recursive: true });
 });
 
-const writeText = ({ spoken }, file) => writeFile(file, spoken);
+const writeText = ({ spoken }, file) => writeFile(file, spoken.repeat(MIN_CLIP_BYTES));
 const files = async () => (await readdir(audioDir)).sort();
 
 const update = (keys, job = {}) =>
@@ -58,5 +59,10 @@ test('goes on after an interruption and clears away what that left', async () =>
   await writeFile(join(audioDir, '.cache', 'b.mp3'), 'half');
   expect(await update(['a', 'b'])).toMatchObject({ rendered: 1 });
   expect(await files()).toEqual(['a.mp3', 'b.mp3']);
-  expect(await readFile(join(audioDir, 'b.mp3'), 'utf8')).toBe('b');
+  expect(await readFile(join(audioDir, 'b.mp3'), 'utf8')).toBe('b'.repeat(MIN_CLIP_BYTES));
+});
+
+test('renders a clip again when its file is smaller than MIN_CLIP_BYTES', async () => {
+  await writeFile(join(audioDir, 'a.mp3'), Buffer.alloc(MIN_CLIP_BYTES - 1));
+  expect(await update(['a'])).toMatchObject({ rendered: 1 });
 });

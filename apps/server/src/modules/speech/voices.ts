@@ -19,13 +19,13 @@ export interface Voice extends z.infer<typeof voiceSchema> {
   engine: Engine;
 }
 
-/** `voices.yaml`: the engine in use, and for each engine the voice of each role. */
+/** `voices.yaml`: the speech engine, and that engine's voice for each role. */
 export const voiceSettingsSchema = z.strictObject({
   engine: engineSchema,
-  voices: z.record(engineSchema, z.record(z.enum(ROLES), voiceSchema)),
+  voices: z.record(z.enum(ROLES), voiceSchema),
 });
 export type VoiceSettings = z.infer<typeof voiceSettingsSchema>;
 
-export function voiceOf({ engine, voices }: VoiceSettings, role: Role): Voice {
-  return { engine, ...voices[engine][role] };
+export function getVoice({ engine, voices }: VoiceSettings, role: Role): Voice {
+  return { engine, ...voices[role] };
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { audioDirOf } from '../../speech/clips';
+import { MIN_CLIP_BYTES } from '../../speech/plan';
 import { updateAudio } from '../../speech/update-audio';
 import { readDraft } from '../load-course';
 
@@ -34,12 +35,10 @@ turns:
       - { id: d, text: Und sonst so?, quality: unclear, criteria: { content: 0, register: 1, clarity: 0 }, fault: vague, mark: sonst, tip: Fragen Sie genau. }
 `;
 
-const roles = (name: string): string =>
-  `{ nurse: { name: ${name} }, woman: { name: ${name} }, man: { name: ${name}, pitch: 0.7 } }`;
-
 /** The smallest course with one item of every kind. */
 export const SAMPLE: Record<string, string> = {
-  'voices.yaml': `engine: pico\nvoices:\n  pico: ${roles('de-DE')}\n  espeak-ng: ${roles('de')}\n  piper: ${roles('de.onnx')}\n`,
+  'voices.yaml':
+    'engine: pico\nvoices: { nurse: { name: de-DE }, woman: { name: de-DE }, man: { name: de-DE, pitch: 0.7 } }\n',
   'pronunciation.yaml': 'words: { mg: Milligramm }\nsounds: { Dyspnoe: dʏsˈpnoːə }\n',
   [MODULE]:
     'id: aufnahme\ntitle: Aufnahme\nsituation: admission\norder: 3\npicture: clipboard\nsummary: Sie nehmen auf.\n',
@@ -130,12 +129,12 @@ export async function writeSample(changes: Record<string, string | Buffer | null
   return dir;
 }
 
-/** Gives every key of the folder an empty clip. */
-export async function voiced(dir: string): Promise<string> {
+/** Writes a placeholder clip for every audio key of the course in `dir`, and returns `dir`. */
+export async function writePlaceholderClips(dir: string): Promise<string> {
   await updateAudio({
     audioDir: audioDirOf(dir),
     clips: (await readDraft(dir)).clips,
-    render: (_, file) => writeFile(file, ''),
+    render: (_, file) => writeFile(file, Buffer.alloc(MIN_CLIP_BYTES)),
     jobs: 1,
     prune: true,
     onRendered: () => undefined,
