@@ -152,6 +152,7 @@ sounds:
   Diuretikum: diuˈʁeːtikʊm
   Doppelzimmer: ˈdɔpl̩tsɪmɐ
   Dosieraerosol: doˈziːɐ̯ʔaeʁoˌzoːl
+  döst: ˈdøːst
   Doxylamin: dɔksylaˈmiːn
   Drainage: dʁɛˈnaːʒə
   Dranginkontinenz: ˈdʁaŋʔɪnkɔntiˌnɛnts
@@ -414,6 +415,8 @@ sounds:
   Netzhose: ˈnɛts.hoːzə
   Neuralgie: nɔʏ̯ʁalˈgiː
   Neurologie: nɔʏ̯ʁoloˈgiː
+  neurologisch: nɔʏ̯ʁoˈloːgɪʃ
+  neurologische: nɔʏ̯ʁoˈloːgɪʃə
   Neurostatus: ˈnɔʏ̯ʁoˌʃtaːtʊs
   Niereninsuffizienz: ˈniːʁənʔɪnzʊfiˌtsi̯ɛnts
   Nikotinabusus: nikoˈtiːnʔapˌʔuːzʊs
@@ -472,6 +475,7 @@ sounds:
   Peristaltik: peʁiˈstaltɪk
   Peritonitis: peʁitoˈniːtɪs
   Pforte: ˈpfɔɐ̯tə
+  Phantomschmerz: fanˈtoːmʃmɛɐ̯ts
   Phlebitis: fleˈbiːtɪs
   Physio: ˈfyːzi̯o
   piksen: ˈpiːksn̩
@@ -497,6 +501,7 @@ sounds:
   Quaddeln: ˈkvadl̩n
   Quandt: ˈkvant
   Ramipril: ʁamiˈpʁiːl
+  ranmüssen: ˈʁanmʏsn̩
   Rasselatmung: ˈʁasl̩ʔaːtmʊŋ
   Reaktion: ʁeakˈtsi̯oːn
   Reanimation: ʁeʔanimaˈtsi̯oːn
