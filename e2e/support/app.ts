@@ -18,7 +18,7 @@ class View {
     this.root.getByRole(role, { name, exact: true });
   getButton = (name: Name) => this.getByRole('button', name);
   getHeading = (name: Name) => this.getByRole('heading', name);
-  getField = (label: string) => this.getByRole('textbox', label);
+  getField = (label: string) => this.getByRole('textbox', label).or(this.getByRole('searchbox', label));
   /** Matches a substring of the alert's text. */
   getAlert = (text: Name) => this.getByRole('alert').filter({ hasText: text });
   getText = (text: Name) => this.root.getByText(text, { exact: true }).filter({ visible: true });

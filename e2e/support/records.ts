@@ -1,4 +1,12 @@
-import { addDays, afterChoice, packChanges, type Change, type Reply, type Turn } from '@stationsklar/core';
+import {
+  addDays,
+  afterChoice,
+  packChanges,
+  type Change,
+  type Flashcard,
+  type Reply,
+  type Turn,
+} from '@stationsklar/core';
 import { historyOf } from '../../dev/history';
 import { course } from './course';
 import { START_TIME, TODAY } from './server';
@@ -9,6 +17,14 @@ export function createReplyRecord(turn: Turn, reply: Reply): Change {
   return {
     collection: 'itemResults',
     record: { itemId: turn.id, ...history, updatedAt: START_TIME.toISOString() },
+  };
+}
+
+/** Creates the state of a card that is due TODAY. */
+export function createDueCardRecord({ id: cardId }: Flashcard, intervalDays: number): Change {
+  return {
+    collection: 'cardStates',
+    record: { cardId, ease: 2.5, intervalDays, dueAt: TODAY, lapses: 0, updatedAt: START_TIME.toISOString() },
   };
 }
 
