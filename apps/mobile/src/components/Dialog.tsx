@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -15,10 +16,11 @@ interface Props {
 
 export function Dialog({ title, text, actions, onDismiss }: Props): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onDismiss}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
           <Hero pose="thinking" title={title} text={text} />
           {actions.map((action) => (
             <Button key={action.label} {...action} />

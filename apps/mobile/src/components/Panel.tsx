@@ -36,7 +36,7 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
 /** A sheet over a dimmed screen, for a route that is presented as a transparent modal. */
 export function PanelPage({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
       <Pressable
@@ -45,7 +45,7 @@ export function PanelPage({ title, onClose, children }: Props): ReactElement {
         onPress={onClose}
         style={{ flexGrow: 1, minHeight: top + space.xxl }}
       />
-      <View style={[styles.panel, { paddingBottom: bottom }]}>
+      <View style={[styles.panel, { paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
         <Row spread style={styles.head}>
           <Text level={1} variant="heading">
             {title}

@@ -37,26 +37,27 @@ export function FeedbackSheet(props: Props): ReactElement | null {
 
 function Sheet({ verdict, onNext, offer, children }: Props): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { right, bottom, left } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isStill = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const [contentHeight, setContentHeight] = useState(0);
   const [isLowered, setLowered] = useState(false);
   // "Weiter" rises under the finger that answered.
   const isSettled = useSettled();
   const [snapPoints] = useState([LOWERED_HEIGHT + bottom]);
-  const covered = isLowered ? LOWERED_HEIGHT : contentHeight + HANDLE_HEIGHT - bottom;
+  const coveredHeight = isLowered ? LOWERED_HEIGHT : contentHeight + HANDLE_HEIGHT - bottom;
 
   return (
     <>
-      {/* Takes the sheet's room from the exercise, so that the answered line stays in view. */}
-      <View style={{ height: Math.max(0, covered - space.sm) }} />
+      {/* Reserves the sheet's height in the layout, so that the answered line stays visible. */}
+      <View style={{ height: Math.max(0, coveredHeight - space.sm) }} />
       <BottomSheet
         index={1}
+        style={{ marginRight: right, marginLeft: left }}
         snapPoints={snapPoints}
         onChange={(index) => setLowered(index === 0)}
         enableContentPanningGesture={false}
-        animateOnMount={!isStill}
+        animateOnMount={!isMotionReduced}
         animationConfigs={RISE}
         // The library's own handling of Reduce Motion can leave the sheet closed.
         overrideReduceMotion={ReduceMotion.Never}
