@@ -3,7 +3,7 @@ import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
@@ -12,6 +12,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from './components/CrashGuard';
 import { createAuth } from './features/auth/auth';
 import { AuthContext } from './features/auth/auth-context';
+import { startReminderScheduler } from './features/reminders/reminder-schedule';
 import { Root } from './navigation/Root';
 import { ServicesContext, type Services } from './services/services';
 import { ColorsContext, DARK, LIGHT } from './theme';
@@ -22,6 +23,7 @@ const FONTS = { Nunito_600SemiBold, Nunito_700Bold, Nunito_800ExtraBold, ...Ioni
 export function createApp(services: Services): () => ReactElement {
   const auth = createAuth(services);
   void preventAutoHideAsync();
+  startReminderScheduler(auth.state, services.reminders);
   // The stored progress loads while the fonts do.
   void auth.start();
 
@@ -35,7 +37,7 @@ export function createApp(services: Services): () => ReactElement {
             <ServicesContext value={services}>
               <AuthContext value={auth}>
                 <StatusBar style="auto" />
-                <CrashGuard>{(hasFonts || fontError) && <Root />}</CrashGuard>
+                <CrashGuard onError={hideSplashScreen}>{(hasFonts || fontError) && <Root />}</CrashGuard>
               </AuthContext>
             </ServicesContext>
           </ColorsContext>

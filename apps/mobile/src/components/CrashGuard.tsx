@@ -4,10 +4,17 @@ import { Button } from './Button';
 import { Screen } from './Screen';
 import { StateView } from './StateView';
 
-/** Keeps a crash inside one screen. Answers are saved outside React, so none is lost. */
-export function CrashGuard({ onBack, children }: { onBack?: () => void; children: ReactNode }): ReactElement {
+interface Props {
+  onBack?: () => void;
+  onError?: () => void;
+  children: ReactNode;
+}
+
+/** Error boundary for one screen. Answers are persisted outside React, so a render error loses none. */
+export function CrashGuard({ onBack, onError, children }: Props): ReactElement {
   return (
     <ErrorBoundary
+      onError={onError}
       fallbackRender={({ resetErrorBoundary }) => (
         <Screen>
           <StateView

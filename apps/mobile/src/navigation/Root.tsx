@@ -2,7 +2,7 @@ import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigat
 import { PROFILE_KEY } from '@stationsklar/core';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { useAuth } from '../features/auth/auth-context';
 import { UnreadableDataScreen } from '../features/auth/UnreadableDataScreen';
@@ -12,8 +12,8 @@ import { useServices } from '../services/services';
 import { useColors } from '../theme';
 import { GuestStack, LearnerStack, OnboardingStack } from './stacks';
 
-// Takes hidden tabs out of the layout in a browser too, as on phones.
-enableScreens();
+// Removes inactive tabs from the layout. This is already the default on iOS and Android.
+if (!screensEnabled()) enableScreens();
 
 const GuestNavigation = createStaticNavigation(GuestStack);
 const OnboardingNavigation = createStaticNavigation(OnboardingStack);

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { onForeground } from '../../lib/foreground';
 import { useServices } from '../../services/services';
 import { SaveFailureNotice } from '../records/SaveFailureNotice';
-import { keepReminderScheduled } from '../reminders/reminder-schedule';
 import { LearnerContext } from './learner-context';
 import type { Learner } from './open-learner';
 
@@ -15,10 +14,10 @@ export function LearnerProvider({
   learner: Learner;
   children: ReactNode;
 }): ReactElement {
-  const { watchConnection, reminders } = useServices();
+  const { watchConnection } = useServices();
 
   useEffect(() => {
-    const { sync, records } = learner;
+    const { sync } = learner;
     const catchUp = (): void => void learner.catchUp();
     catchUp();
     const subscriptions = [
@@ -26,10 +25,9 @@ export function LearnerProvider({
       // NetInfo is only a hint. A sync finds out whether the server can be reached.
       watchConnection((isOnline) => isOnline !== sync.isReachable.getState() && void sync.flush()),
       sync.isReachable.subscribe((isReachable) => isReachable && catchUp()),
-      keepReminderScheduled(records, reminders),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [learner, watchConnection, reminders]);
+  }, [learner, watchConnection]);
 
   return (
     <LearnerContext value={learner}>

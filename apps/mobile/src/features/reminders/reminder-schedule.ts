@@ -1,29 +1,43 @@
 import pLimit from 'p-limit';
 import { onForeground } from '../../lib/foreground';
 import type { Reminders } from '../../services/reminders';
+import type { Auth } from '../auth/auth';
 import { preferencesOf } from '../records/changes';
-import type { RecordStore } from '../records/record-store';
 
 const MESSAGE = { title: 'Zeit für Ihr Deutsch', body: 'Ein kurzes Gespräch dauert nur fünf Minuten.' };
 
-// In order, so that the last of several quick changes is the one that stays.
-const inTurn = pLimit(1);
+/**
+ * Schedules the daily reminder at the signed-in profile's `reminderTime` and cancels it at sign-out.
+ * It must not depend on a component: Android unmounts the React tree when the learner closes the app.
+ */
+export function startReminderScheduler(authState: Auth['state'], reminders: Reminders): void {
+  // Updates run serially, so that the last of several rapid changes wins.
+  const runSerially = pLimit(1);
+  let unsubscribeFromProfile: (() => void) | undefined;
 
-/** Keeps this device's reminder in step with the profile. The returned function stops that and removes the reminder. */
-export function keepReminderScheduled({ state }: RecordStore, reminders: Reminders): () => void {
-  const apply = (time: string | null): void =>
-    void inTurn(async () =>
-      time && (await reminders.isAllowed()) ? reminders.schedule({ time, ...MESSAGE }) : reminders.cancel(),
-    );
-  const follow = (): void => apply(preferencesOf(state.getState()).reminderTime);
+  async function updateSchedule(): Promise<void> {
+    const auth = authState.getState();
+    if (auth.phase === 'signedOut') return reminders.cancel();
+    if (auth.phase !== 'signedIn') return;
+    const time = preferencesOf(auth.learner.records.state.getState()).reminderTime;
+    if (time && (await reminders.isAllowed())) await reminders.schedule({ time, ...MESSAGE });
+    else await reminders.cancel();
+  }
 
-  follow();
-  const unsubscribe = state.subscribe((next, previous) => next.profile !== previous.profile && follow());
-  // The permission may have changed in the system settings.
-  const stopListening = onForeground(follow);
-  return () => {
-    unsubscribe();
-    stopListening();
-    apply(null);
-  };
+  function enqueueUpdate(): void {
+    // A failed update is retried when the app next enters the foreground.
+    runSerially(updateSchedule).catch(() => undefined);
+  }
+
+  authState.subscribe((auth) => {
+    unsubscribeFromProfile?.();
+    if (auth.phase === 'signedIn') {
+      unsubscribeFromProfile = auth.learner.records.state.subscribe((next, previous) => {
+        if (next.profile !== previous.profile) enqueueUpdate();
+      });
+    }
+    enqueueUpdate();
+  });
+  // The notification permission may have changed in the system settings.
+  onForeground(enqueueUpdate);
 }
