@@ -7,7 +7,7 @@ import type { RecorderStatus } from './use-recorder';
 /** Gives the reason for the microphone, which Android's own question cannot, or says why there is no recording. */
 export function MicrophoneNote({ status }: { status: RecorderStatus }): ReactElement {
   const { openSystemSettings } = useServices();
-  if (status === 'refused') {
+  if (status === 'denied') {
     return (
       <Notice
         kind="warning"

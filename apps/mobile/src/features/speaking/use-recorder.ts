@@ -1,82 +1,89 @@
 import { RecordingPresets, requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { setAudioMode } from '../../services/player';
 import { useServices } from '../../services/services';
 import { MAX_SPEAKING_MS } from '../rounds/round-session';
 
-const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
 
-export type RecorderStatus = 'idle' | 'starting' | 'recording' | 'refused' | 'failed';
+export type RecorderStatus = 'idle' | 'starting' | 'recording' | 'denied' | 'failed';
 
 export interface Recorder {
   status: RecorderStatus;
-  /** Asks for the microphone at first use. Neither this nor `stop` rejects. */
+  /** Requests the microphone permission on first use. Neither `start` nor `stop` rejects. */
   start(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function useRecorder(onRecorded: (uri: string) => void): Recorder {
-  const { player, files } = useServices();
-  const recorder = useAudioRecorder(SPEECH);
-  const [status, setStatus] = useState<RecorderStatus>('idle');
-  // Set from the tap on, and cleared when the take is called off, also while the system still asks for permission.
-  const take = useRef<{ isRunning: boolean } | null>(null);
+type RecordingHandler = (uri: string) => void;
 
-  async function start(): Promise<void> {
-    if (take.current) return;
-    const own = { isRunning: false };
-    take.current = own;
+export function useRecorder(onRecorded: RecordingHandler): Recorder {
+  const { player, files } = useServices();
+  const nativeRecorder = useAudioRecorder(RECORDING_OPTIONS);
+  const [status, setStatus] = useState<RecorderStatus>('idle');
+  // Set before the permission request, so that a recording can be cancelled while the request is pending.
+  const activeSession = useRef<{ isPrepared: boolean } | null>(null);
+
+  async function startSession(): Promise<void> {
+    if (activeSession.current) return;
+    const session = { isPrepared: false };
+    activeSession.current = session;
     setStatus('starting');
     player.stop();
     try {
       const { granted } = await requestRecordingPermissionsAsync();
-      if (take.current !== own) return;
+      if (activeSession.current !== session) return;
       if (!granted) {
-        take.current = null;
-        return setStatus('refused');
+        activeSession.current = null;
+        return setStatus('denied');
       }
-      await setAudioMode(true);
-      await recorder.prepareToRecordAsync();
-      recorder.record();
-      own.isRunning = true;
-      if (take.current === own) setStatus('recording');
-      else await finish(files.removeRecording);
+      await player.setRecordingAllowed(true);
+      // Without the options argument, iOS overwrites the file of the previous recording.
+      await nativeRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      session.isPrepared = true;
+      nativeRecorder.record();
+      if (activeSession.current === session) setStatus('recording');
+      else await stopNativeRecorder(files.removeRecording);
     } catch {
-      take.current = null;
+      activeSession.current = null;
       setStatus('failed');
+      // On Android a prepared recorder rejects every further `prepareToRecordAsync` until it is stopped.
+      const cleanup = session.isPrepared
+        ? stopNativeRecorder(files.removeRecording)
+        : player.setRecordingAllowed(false);
+      await cleanup.catch(() => undefined);
     }
   }
 
-  async function finish(deliver: (uri: string) => void): Promise<void> {
+  async function stopNativeRecorder(handleRecording: RecordingHandler): Promise<void> {
     try {
-      await recorder.stop();
-      if (recorder.uri) deliver(recorder.uri);
+      await nativeRecorder.stop();
+      if (nativeRecorder.uri) handleRecording(nativeRecorder.uri);
     } finally {
-      await setAudioMode(false);
+      await player.setRecordingAllowed(false);
     }
   }
 
-  async function end(deliver: (uri: string) => void): Promise<void> {
-    const ended = take.current;
-    if (!ended) return;
-    take.current = null;
+  async function endSession(handleRecording: RecordingHandler): Promise<void> {
+    const session = activeSession.current;
+    if (!session) return;
+    activeSession.current = null;
     setStatus('idle');
-    if (ended.isRunning) await finish(deliver).catch(() => setStatus('failed'));
+    if (session.isPrepared) await stopNativeRecorder(handleRecording).catch(() => setStatus('failed'));
   }
 
-  const onLimit = useEffectEvent(() => void end(onRecorded));
+  const handleTimeout = useEffectEvent(() => void endSession(onRecorded));
   useEffect(() => {
     if (status !== 'recording') return;
-    const timer = setTimeout(onLimit, MAX_SPEAKING_MS);
+    const timer = setTimeout(handleTimeout, MAX_SPEAKING_MS);
     return () => clearTimeout(timer);
   }, [status]);
 
-  // A layout effect ends before expo-audio releases the recorder.
-  const onLeave = useEffectEvent(() => {
-    const uri = take.current?.isRunning ? recorder.uri : null;
-    void end(files.removeRecording).then(() => uri && files.removeRecording(uri));
+  // A layout effect is cleaned up before expo-audio releases the recorder, so `uri` is still readable.
+  const handleUnmount = useEffectEvent(() => {
+    const uri = activeSession.current?.isPrepared ? nativeRecorder.uri : null;
+    void endSession(files.removeRecording).then(() => uri && files.removeRecording(uri));
   });
-  useLayoutEffect(() => () => onLeave(), []);
+  useLayoutEffect(() => () => handleUnmount(), []);
 
-  return { status, start, stop: () => end(onRecorded) };
+  return { status, start: startSession, stop: () => endSession(onRecorded) };
 }
