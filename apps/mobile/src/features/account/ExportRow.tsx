@@ -8,14 +8,17 @@ import { useLearner } from '../learner/learner-context';
 
 export function ExportRow(): ReactElement {
   const { api, data, sync } = useLearner();
-  const { files, shareJsonFile } = useServices();
-  const exporting = useMutation({
+  const { shareJsonFile } = useServices();
+  const exportMutation = useMutation({
     async mutationFn() {
       await sync.flush();
-      const everything = await api<unknown>({ path: 'account/export', read: (response) => response.json() });
-      await shareJsonFile(
-        await files.write(data.pathOf('stationsklar-daten.json'), JSON.stringify(everything, null, 2)),
-      );
+      const accountExport = await api<unknown>({
+        path: 'account/export',
+        read: (response) => response.json(),
+      });
+      const path = data.pathOf('stationsklar-daten.json');
+      const uri = await data.files.write(path, JSON.stringify(accountExport, null, 2));
+      await shareJsonFile(uri);
     },
   });
   return (
@@ -24,10 +27,10 @@ export function ExportRow(): ReactElement {
         picture="outbox-tray"
         tone="blue"
         title="Daten exportieren"
-        detail={exporting.isPending ? 'Wird vorbereitet …' : 'Alles, was wir über Sie speichern'}
-        onPress={() => !exporting.isPending && exporting.mutate()}
+        detail={exportMutation.isPending ? 'Wird vorbereitet …' : 'Alles, was wir über Sie speichern'}
+        onPress={() => !exportMutation.isPending && exportMutation.mutate()}
       />
-      {exporting.isError && <Notice kind="error" text={messageFor(exporting.error)} />}
+      {exportMutation.isError && <Notice kind="error" text={messageFor(exportMutation.error)} />}
     </>
   );
 }

@@ -22,7 +22,8 @@ export const deviceReminders: Reminders = {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: REMINDER_ID,
-      content: { title, body },
+      // Without `sound`, iOS delivers the notification silently.
+      content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
         channelId: CHANNEL_ID,

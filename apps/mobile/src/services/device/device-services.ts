@@ -1,13 +1,13 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import type { DeviceServices } from '../services';
 import { deviceFiles } from './device-files';
 import { deviceReminders } from './device-reminders';
+import { deviceSecrets } from './device-secrets';
 import { DevicePicker } from './DevicePicker';
 
 export const deviceServices: DeviceServices = {
-  secrets: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+  secrets: deviceSecrets,
   files: deviceFiles,
   reminders: deviceReminders,
   Picker: DevicePicker,
