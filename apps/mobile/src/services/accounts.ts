@@ -6,7 +6,7 @@ import {
   type ResetConfirmRequest,
   type SignIn,
 } from '@stationsklar/core';
-import { acknowledgement, jsonAs, type Http } from './http';
+import { expectNoContent, jsonAs, type Http } from './http';
 
 /** Every method rejects with a `Failure`. */
 export interface Accounts {
@@ -33,9 +33,9 @@ export function createAccounts(http: Http): Accounts {
     confirmReset: (request) => signIn('auth/reset/confirm', request),
     changePassword: (token, request) => signIn('account/password', request, token),
     logout: (refreshToken) =>
-      http({ ...post, path: 'auth/logout', json: { refreshToken }, read: acknowledgement }),
-    requestReset: (email) => http({ ...post, path: 'auth/reset', json: { email }, read: acknowledgement }),
+      http({ ...post, path: 'auth/logout', json: { refreshToken }, read: expectNoContent }),
+    requestReset: (email) => http({ ...post, path: 'auth/reset', json: { email }, read: expectNoContent }),
     deleteAccount: (token) =>
-      http({ ...post, method: 'delete', path: 'account', token, read: acknowledgement }),
+      http({ ...post, method: 'delete', path: 'account', token, read: expectNoContent }),
   };
 }

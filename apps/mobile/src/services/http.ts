@@ -23,9 +23,9 @@ export function jsonAs<T>(schema: z.ZodType<T>): Call<T>['read'] {
   return async (response) => schema.parse(await response.json());
 }
 
-/** For answers that carry nothing of interest. A captive portal's page must not pass for one. */
-export async function acknowledgement(response: Response): Promise<void> {
-  if (response.headers.get('content-type')?.includes('html')) throw new Error('Not an answer of the API');
+/** For routes without a response body. Rejects the 200 of a captive portal or proxy. */
+export async function expectNoContent(response: Response): Promise<void> {
+  if (response.status !== 204) throw new Error(`Expected status 204, received ${response.status}`);
 }
 
 export function createHttp(apiUrl: string, fetch?: Options['fetch']): Http {

@@ -45,7 +45,7 @@ export function ChangePasswordScreen(): ReactElement {
             ]}
             submitLabel="Passwort speichern"
             onSubmit={async (request) => {
-              await tokens.replace((token) => accounts.changePassword(token, request));
+              await tokens.replaceTokens((token) => accounts.changePassword(token, request));
               setChanged(true);
             }}
           />

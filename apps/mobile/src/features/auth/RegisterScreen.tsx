@@ -36,7 +36,7 @@ export function RegisterScreen(): ReactElement {
         ]}
         submitLabel="Konto erstellen"
         onSubmit={async ({ email, password }) =>
-          auth.enter(
+          auth.startSession(
             await accounts.register({ email, password, disclaimerAcceptedAt: new Date().toISOString() }),
           )
         }

@@ -64,7 +64,7 @@ function EnterCode({ email, onStartOver }: { email: string; onStartOver: () => v
           NEW_PASSWORD_FIELD,
         ]}
         submitLabel="Passwort speichern"
-        onSubmit={async (values) => auth.enter(await accounts.confirmReset({ email, ...values }))}
+        onSubmit={async (values) => auth.startSession(await accounts.confirmReset({ email, ...values }))}
       />
       <Button kind="quiet" label="Neuen Code anfordern" onPress={onStartOver} />
     </>

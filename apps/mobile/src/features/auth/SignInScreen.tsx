@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
           { name: 'password', label: 'Passwort', kind: 'password', refusals: ['invalid_credentials'] },
         ]}
         submitLabel="Anmelden"
-        onSubmit={async (request) => auth.enter(await accounts.login(request))}
+        onSubmit={async (request) => auth.startSession(await accounts.login(request))}
       />
       <Button kind="quiet" label="Passwort vergessen?" onPress={() => navigation.navigate('ResetPassword')} />
     </Screen>

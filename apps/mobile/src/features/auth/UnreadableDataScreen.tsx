@@ -24,7 +24,7 @@ export function UnreadableDataScreen({ userId }: { userId: string }): ReactEleme
           text="Antworten, die noch nicht gesichert waren, gehen dabei verloren."
           onDismiss={() => setAsking(false)}
           actions={[
-            { label: 'Wiederherstellen', kind: 'danger', onPress: () => void auth.startAfresh(userId) },
+            { label: 'Wiederherstellen', kind: 'danger', onPress: () => void auth.resetLocalData(userId) },
             { label: 'Abbrechen', kind: 'secondary', onPress: () => setAsking(false) },
           ]}
         />

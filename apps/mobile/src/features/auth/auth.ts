@@ -1,10 +1,11 @@
 import { preferencesSchema, type SignIn } from '@stationsklar/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { accountData } from '../learner/account-data';
+import { createAccountData } from '../learner/account-data';
 import { openLearner, type Learner, type LearnerServices } from '../learner/open-learner';
 import { credentialsOf, readCredentials, writeCredentials, type Credentials } from './credentials';
+import type { SignOutReason } from './token-manager';
 
-export type SignOutReason = 'expired' | 'deleted';
+export type { SignOutReason };
 
 export type AuthState =
   | { phase: 'starting' }
@@ -17,72 +18,90 @@ export interface Auth {
   state: StoreApi<AuthState>;
   /** Resumes the stored sign-in, without the network. */
   start(): Promise<void>;
-  enter(signIn: SignIn): Promise<void>;
+  startSession(signIn: SignIn): Promise<void>;
   /** Keeps the account's data, its queue included, for the next sign-in on this device. */
   signOut(learner: Learner): Promise<void>;
   deleteAccount(learner: Learner): Promise<void>;
-  /** Gives up unreadable data and fetches the server's copy. */
-  startAfresh(userId: string): Promise<void>;
+  /** Erases the unreadable local data of `userId`, so that the next sync fetches the server's copy. */
+  resetLocalData(userId: string): Promise<void>;
 }
 
 export function createAuth(services: LearnerServices, now: () => Date = () => new Date()): Auth {
   const { accounts, secrets, files } = services;
   const state = createStore<AuthState>(() => ({ phase: 'starting' }));
-  const become = (next: AuthState): void => state.setState(next, true);
+  const replaceState = (next: AuthState): void => state.setState(next, true);
+  let sessionTeardown: Promise<void> | undefined;
 
-  async function open(credentials: Credentials, prepare?: (learner: Learner) => void): Promise<void> {
+  async function openSession(credentials: Credentials, onOpened?: (learner: Learner) => void): Promise<void> {
     try {
       const learner: Learner = await openLearner(credentials, services, {
         now,
-        onRejected: () => void leave(learner, 'expired'),
+        onRejected: (reason) => void closeSessionOnce(learner, reason),
       });
-      prepare?.(learner);
-      become({ phase: 'signedIn', learner });
+      onOpened?.(learner);
+      sessionTeardown = undefined;
+      replaceState({ phase: 'signedIn', learner });
     } catch {
-      become({ phase: 'unreadable', userId: credentials.userId });
+      replaceState({ phase: 'unreadable', userId: credentials.userId });
     }
   }
 
-  async function leave(learner: Learner, reason?: SignOutReason): Promise<void> {
-    await learner.close();
-    if (reason === 'deleted') await learner.data.erase();
-    await writeCredentials(secrets, null);
-    become({ phase: 'signedOut', reason });
+  async function closeSession(learner: Learner, reason?: SignOutReason): Promise<void> {
+    // A server that rejects the session may have been restored from a backup and lack records too.
+    if (reason === 'expired') learner.records.requeueAllRecords();
+    try {
+      await learner.close();
+      if (reason === 'deleted') await learner.data.erase();
+      await writeCredentials(secrets, null);
+      files.removeAllRecordings();
+    } catch {
+      // Revoked tokens that remain stored get a 401 at the next launch, which repeats this cleanup.
+    }
+    replaceState({ phase: 'signedOut', reason });
   }
 
-  async function start(): Promise<void> {
+  /** A rejected refresh token can coincide with a sign-out or a deletion. The first `reason` applies. */
+  function closeSessionOnce(learner: Learner, reason?: SignOutReason): Promise<void> {
+    sessionTeardown ??= closeSession(learner, reason);
+    return sessionTeardown;
+  }
+
+  async function resumeSession(): Promise<void> {
     const credentials = await readCredentials(secrets);
-    if (credentials) await open(credentials);
-    else become({ phase: 'signedOut' });
+    if (credentials) await openSession(credentials);
+    else replaceState({ phase: 'signedOut' });
     // A kill in the middle of a round leaves its recordings behind.
     files.removeAllRecordings();
   }
 
   return {
     state,
-    start,
-    async enter(signIn) {
-      const clockOffsetMs = Date.parse(signIn.serverTime) - now().getTime();
+    start: resumeSession,
+    async startSession(signIn) {
+      const { entitlements, serverTime } = signIn;
       const profile = { collection: 'profile', record: preferencesSchema.parse(signIn.profile) } as const;
       const credentials = credentialsOf(signIn);
       await writeCredentials(secrets, credentials);
-      await open(credentials, ({ records }) =>
-        records.receive({ received: [profile], entitlements: signIn.entitlements, clockOffsetMs }),
+      await openSession(credentials, ({ records }) =>
+        records.applyResponse({ received: [profile], entitlements, serverTime }),
       );
     },
     async signOut(learner) {
-      // Offline the server cannot be told. The token is forgotten here and expires there.
-      accounts.logout(learner.tokens.release()).catch(() => undefined);
-      await leave(learner);
+      // If the request fails, the token is deleted locally and expires on the server.
+      accounts.logout(learner.tokens.releaseTokens()).catch(() => undefined);
+      await closeSessionOnce(learner);
     },
     async deleteAccount(learner) {
-      await learner.tokens.authorized((token) => accounts.deleteAccount(token));
-      files.removeAllRecordings();
-      await leave(learner, 'deleted');
+      try {
+        await learner.tokens.sendDeletion((token) => accounts.deleteAccount(token));
+      } catch (error) {
+        if (!sessionTeardown) throw error;
+      }
+      await closeSessionOnce(learner, 'deleted');
     },
-    async startAfresh(userId) {
-      await accountData(userId, services).erase();
-      await start();
+    async resetLocalData(userId) {
+      await createAccountData(userId, services).erase();
+      await resumeSession();
     },
   };
 }

@@ -9,6 +9,8 @@ const credentialsSchema = z.object({
   email: z.string(),
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** True while the outcome of a `DELETE /account` request is unknown. */
+  isDeleting: z.boolean().optional(),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 

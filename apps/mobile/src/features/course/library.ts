@@ -29,23 +29,23 @@ export async function openLibrary(api: Http, data: AccountData): Promise<Library
     openDownloads(data, texts, clips),
   ]);
   const catalog = createStore(() => stored && catalogOf(stored));
-  let listing = stored;
+  let persistedListing = stored;
 
-  const refresh = sharedPerKey(String, async (file: string): Promise<Catalog> => {
+  const refreshCatalog = sharedPerKey(String, async (file: string): Promise<Catalog> => {
     const [{ modules }, { exams }] = await Promise.all([
       api({ path: 'modules', read: jsonAs(moduleListSchema) }),
       api({ path: 'exams', read: jsonAs(examListSchema) }),
     ]);
     let current = catalog.getState();
-    if (!current || JSON.stringify({ modules, exams }) !== JSON.stringify(listing)) {
-      listing = { modules, exams };
-      current = catalogOf(listing);
+    if (!current || JSON.stringify({ modules, exams }) !== JSON.stringify(persistedListing)) {
+      current = catalogOf({ modules, exams });
       catalog.setState(current, true);
-      await data.writeFile(file, listing);
+      await data.writeFile(file, { modules, exams });
+      persistedListing = { modules, exams };
     }
     downloads.resume(current.packs);
     return current;
   });
 
-  return { catalog, texts, clips, downloads, refresh: () => refresh(FILE) };
+  return { catalog, texts, clips, downloads, refresh: () => refreshCatalog(FILE) };
 }

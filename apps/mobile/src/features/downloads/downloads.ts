@@ -9,117 +9,134 @@ import type { PackTexts } from '../course/pack-texts';
 import type { AccountData } from '../learner/account-data';
 
 const FILE = 'downloads.json';
-const CLIPS_AT_ONCE = 3;
+const CLIP_CONCURRENCY = 3;
 const PROGRESS_STEPS = 20;
 
-/** For each pack that the learner wants offline: the version that is complete, if any. */
-const wantedSchema = z.record(z.string(), z.string().nullable());
+const packVersionsSchema = z.record(z.string(), z.string().nullable());
 
 export interface DownloadsState {
-  wanted: z.infer<typeof wantedSchema>;
-  /** From 0 to 1, for the packs that are waiting or on their way. */
+  /** For each requested pack id: the fully downloaded `contentVersion`, or `null` if there is none. */
+  packVersions: z.infer<typeof packVersionsSchema>;
+  /** From 0 to 1, for each queued or active pack id. */
   progress: Record<string, number>;
 }
 
 export interface Downloads {
   state: StoreApi<DownloadsState>;
-  /** Fetches the packs' texts and audio ahead of all others. Clips that are here already are skipped. */
+  /** Moves `packs` to the head of the download queue. Cached clips are skipped. */
   fetch(packs: readonly Pack[]): void;
-  /** Goes on with those of the packs that are wanted but interrupted or outdated. */
+  /** Queues those `packs` that were requested and are incomplete or outdated, the most recent request first. */
   resume(packs: readonly Pack[]): void;
   remove(packs: readonly Pack[]): Promise<void>;
   stop(): Promise<void>;
 }
 
-const without = <T>(record: Record<string, T>, packs: readonly Pack[]): Record<string, T> =>
-  Object.fromEntries(Object.entries(record).filter(([id]) => !packs.some((pack) => pack.id === id)));
+const includesPack = (packs: readonly Pack[], id: string): boolean => packs.some((pack) => pack.id === id);
+const omitPacks = <T>(record: Record<string, T>, packs: readonly Pack[]): Record<string, T> =>
+  Object.fromEntries(Object.entries(record).filter(([id]) => !includesPack(packs, id)));
+const mapPacksTo = <T>(packs: readonly Pack[], value: T): Record<string, T> =>
+  Object.fromEntries(packs.map((pack) => [pack.id, value]));
 
 export async function openDownloads(data: AccountData, texts: PackTexts, clips: Clips): Promise<Downloads> {
-  const stored = await data.readFile(FILE, wantedSchema).catch(() => null);
-  const state = createStore<DownloadsState>(() => ({ wanted: stored ?? {}, progress: {} }));
-  const inTurn = pLimit(1);
-  let waiting: Pack[] = [];
+  const storedVersions = await data.readFile(FILE, packVersionsSchema).catch(() => null);
+  const state = createStore<DownloadsState>(() => ({ packVersions: storedVersions ?? {}, progress: {} }));
+  const runExclusive = pLimit(1);
+  // `queue[0]` is the active download. Replacing the array preempts it, so a new order applies immediately.
+  let queue: readonly Pack[] = [];
 
-  const isRunning = (pack: Pack): boolean => pack.id in state.getState().progress;
-
-  function setWanted(wanted: DownloadsState['wanted']): void {
-    state.setState({ wanted });
-    // If this list is lost, opening a pack finds its files again.
-    data.writeFile(FILE, wanted).catch(() => undefined);
+  function setPackVersions(packVersions: DownloadsState['packVersions']): void {
+    state.setState({ packVersions });
+    // The file is only an index: if the write fails, opening a pack finds its cached files again.
+    data.writeFile(FILE, packVersions).catch(() => undefined);
   }
 
-  function report(pack: Pack, share: number): void {
+  function reportProgress(pack: Pack, fraction: number): void {
     const { progress } = state.getState();
-    const step = Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS;
-    if (isRunning(pack) && step !== progress[pack.id])
-      state.setState({ progress: { ...progress, [pack.id]: step } });
+    const current = progress[pack.id];
+    const rounded = Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS;
+    if (current !== undefined && rounded > current) {
+      state.setState({ progress: { ...progress, [pack.id]: rounded } });
+    }
   }
 
-  function cancel(packs: readonly Pack[]): void {
-    state.setState({ progress: without(state.getState().progress, packs) });
+  function dequeuePacks(packs: readonly Pack[]): void {
+    queue = queue.filter(({ id }) => !includesPack(packs, id));
+    state.setState({ progress: omitPacks(state.getState().progress, packs) });
   }
 
-  async function dropUnusedClips(): Promise<void> {
-    const contents = await Promise.all(Object.keys(state.getState().wanted).map(texts.stored));
-    await clips.keepOnly(contents.flatMap((content) => (content ? audioKeysOf(content) : [])));
+  async function deleteUnusedClips(): Promise<void> {
+    const keysPerPack = Object.keys(state.getState().packVersions).map(async (id) => {
+      const content = await texts.stored(id);
+      const { packVersions } = state.getState();
+      // A pack with unreadable text loses its clips below, so it is marked incomplete.
+      if (!content && packVersions[id]) setPackVersions({ ...packVersions, [id]: null });
+      return content ? audioKeysOf(content) : [];
+    });
+    await clips.keepOnly((await Promise.all(keysPerPack)).flat());
   }
 
-  async function download(pack: Pack): Promise<void> {
-    const keys = audioKeysOf(await texts.update(pack));
-    let done = 0;
-    await pLimit(CLIPS_AT_ONCE).map(keys, async (key) => {
-      if (!isRunning(pack)) return;
+  async function downloadPack(pack: Pack, isPreempted: () => boolean): Promise<void> {
+    const audioKeys = audioKeysOf(await texts.update(pack));
+    let cachedCount = 0;
+    await pLimit(CLIP_CONCURRENCY).map(audioKeys, async (audioKey) => {
+      if (isPreempted()) return;
       try {
-        await clips.obtain(key);
-        done += 1;
-        report(pack, done / keys.length);
+        await clips.obtain(audioKey);
+        cachedCount += 1;
+        reportProgress(pack, cachedCount / audioKeys.length);
       } catch (error) {
-        // One clip that the server lacks must not keep the others away.
-        if (failureOf(error).code !== 'not_found') cancel([pack]);
+        // A 404 affects one clip only. Any other error aborts the pack.
+        if (failureOf(error).code !== 'not_found') dequeuePacks([pack]);
       }
     });
-    if (done < keys.length || !isRunning(pack)) return;
-    const { wanted } = state.getState();
-    setWanted({ ...wanted, [pack.id]: pack.contentVersion });
-    if (wanted[pack.id]) await dropUnusedClips();
+    if (cachedCount < audioKeys.length || !includesPack(queue, pack.id)) return;
+    const { packVersions } = state.getState();
+    const isUpdate = Boolean(packVersions[pack.id]);
+    setPackVersions({ ...packVersions, [pack.id]: pack.contentVersion });
+    if (isUpdate) await deleteUnusedClips();
   }
 
-  async function downloadNext(): Promise<void> {
-    const pack = waiting.shift();
-    if (!pack || !isRunning(pack)) return;
-    // A pack that fails stays wanted. It shows as interrupted until `resume`.
-    await download(pack).catch(() => undefined);
-    cancel([pack]);
+  async function downloadNextPack(): Promise<void> {
+    const queueAtStart = queue;
+    const isPreempted = (): boolean => queue !== queueAtStart;
+    const [pack] = queue;
+    if (!pack) return;
+    // A failed pack stays in `packVersions` and shows as interrupted until `resume`.
+    await downloadPack(pack, isPreempted).catch(() => undefined);
+    if (!isPreempted()) dequeuePacks([pack]);
+    void runExclusive(downloadNextPack);
   }
 
-  function fetch(packs: readonly Pack[]): void {
-    const { wanted, progress } = state.getState();
-    const missing = packs.filter((pack) => wanted[pack.id] !== pack.contentVersion);
-    if (missing.length === 0) return;
-    const each = <T>(value: T): Record<string, T> =>
-      Object.fromEntries(missing.map((pack) => [pack.id, value]));
-    state.setState({ progress: { ...each(0), ...progress } });
-    setWanted({ ...each(null), ...wanted });
-    waiting = [...missing, ...waiting];
-    void inTurn.map(missing, downloadNext);
+  function enqueuePacks(packs: readonly Pack[]): void {
+    const { packVersions, progress } = state.getState();
+    const incomplete = packs.filter((pack) => packVersions[pack.id] !== pack.contentVersion);
+    if (incomplete.length === 0) return;
+    state.setState({ progress: { ...mapPacksTo(incomplete, 0), ...progress } });
+    setPackVersions({ ...mapPacksTo(incomplete, null), ...packVersions });
+    queue = [...incomplete, ...queue.filter(({ id }) => !includesPack(incomplete, id))];
+    void runExclusive(downloadNextPack);
   }
 
   return {
     state,
-    fetch,
-    resume: (packs) => fetch(packs.filter((pack) => pack.id in state.getState().wanted && !isRunning(pack))),
+    fetch: enqueuePacks,
+    resume(packs) {
+      const ids = new Set([...queue.map(({ id }) => id), ...Object.keys(state.getState().packVersions)]);
+      enqueuePacks([...ids].flatMap((id) => packs.find((pack) => pack.id === id) ?? []));
+    },
     async remove(packs) {
-      cancel(packs);
-      setWanted(without(state.getState().wanted, packs));
-      await inTurn(async () => {
-        const stillUnwanted = packs.filter((pack) => !(pack.id in state.getState().wanted));
-        await Promise.all(stillUnwanted.map((pack) => texts.remove(pack.id)));
-        await dropUnusedClips();
+      dequeuePacks(packs);
+      setPackVersions(omitPacks(state.getState().packVersions, packs));
+      await runExclusive(async () => {
+        // A pack may have been requested again while the active download finished.
+        const removable = packs.filter((pack) => !(pack.id in state.getState().packVersions));
+        await Promise.all(removable.map((pack) => texts.remove(pack.id)));
+        await deleteUnusedClips();
       });
     },
     stop() {
-      state.setState({ progress: {} });
-      return inTurn(() => undefined);
+      dequeuePacks(queue);
+      return runExclusive(() => undefined);
     },
   };
 }

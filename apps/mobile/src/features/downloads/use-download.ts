@@ -8,9 +8,9 @@ import type { DownloadsState } from './downloads';
 /** A number is the share of a download that is under way. */
 export type DownloadStatus = 'absent' | 'interrupted' | 'complete' | number;
 
-export function downloadStatusOf({ wanted, progress }: DownloadsState, pack: Pack): DownloadStatus {
-  if (wanted[pack.id] === undefined) return 'absent';
-  return progress[pack.id] ?? (wanted[pack.id] === pack.contentVersion ? 'complete' : 'interrupted');
+export function downloadStatusOf({ packVersions, progress }: DownloadsState, pack: Pack): DownloadStatus {
+  if (packVersions[pack.id] === undefined) return 'absent';
+  return progress[pack.id] ?? (packVersions[pack.id] === pack.contentVersion ? 'complete' : 'interrupted');
 }
 
 export function useDownloadStatus(pack: Pack): DownloadStatus {

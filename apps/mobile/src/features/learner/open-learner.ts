@@ -2,18 +2,18 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Http } from '../../services/http';
 import type { Services } from '../../services/services';
 import type { Credentials } from '../auth/credentials';
-import { createTokenKeeper, type TokenKeeper } from '../auth/token-keeper';
+import { createTokenManager, type SignOutReason, type TokenManager } from '../auth/token-manager';
 import { openLibrary, type Library } from '../course/library';
 import { createPurchases, type Purchases } from '../paywall/purchases';
 import { openRecordStore, type RecordStore } from '../records/record-store';
 import { createSyncScheduler, type SyncScheduler } from '../sync/sync-scheduler';
-import { accountData, type AccountData } from './account-data';
+import { createAccountData, type AccountData } from './account-data';
 
 /** Everything that belongs to the signed-in account. Nothing of it outlives the sign-in. */
 export interface Learner {
   email: string;
   api: Http;
-  tokens: TokenKeeper;
+  tokens: TokenManager;
   data: AccountData;
   records: RecordStore;
   sync: SyncScheduler;
@@ -33,7 +33,7 @@ export type LearnerServices = Pick<
 >;
 
 interface Options {
-  onRejected: () => void;
+  onRejected: (reason: SignOutReason) => void;
   now: () => Date;
 }
 
@@ -43,9 +43,9 @@ export async function openLearner(
   services: LearnerServices,
   { onRejected, now }: Options,
 ): Promise<Learner> {
-  const tokens = createTokenKeeper(credentials, { ...services, onRejected });
-  const api: Http = (call) => tokens.authorized((token) => services.http({ ...call, token }));
-  const data = accountData(credentials.userId, services);
+  const tokens = createTokenManager(credentials, { ...services, onRejected });
+  const api: Http = (call) => tokens.sendRequest((token) => services.http({ ...call, token }));
+  const data = createAccountData(credentials.userId, services);
   const [records, library] = await Promise.all([openRecordStore(data, now), openLibrary(api, data)]);
   const sync = createSyncScheduler({ api, data, records, now });
   const purchases = services.billing && createPurchases({ billing: services.billing, api, data, records });
@@ -82,7 +82,7 @@ export async function openLearner(
       ]);
     },
     async close() {
-      tokens.release();
+      tokens.releaseTokens();
       await Promise.all([sync.stop(), library.downloads.stop()]);
       await records.save();
     },

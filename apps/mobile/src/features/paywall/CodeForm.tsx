@@ -20,7 +20,7 @@ export function CodeForm(): ReactElement {
     const others = records.state
       .getState()
       .entitlements.filter(({ institutionId }) => institutionId !== granted.institutionId);
-    records.receive({ entitlements: [...others, granted] });
+    records.applyResponse({ entitlements: [...others, granted] });
   }
 
   return (

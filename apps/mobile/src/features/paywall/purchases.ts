@@ -10,12 +10,12 @@ import type { RecordStore } from '../records/record-store';
 const pendingSchema = z.object({
   /** Paid for, but not yet seen by the server. */
   receipts: z.array(z.string()),
-  /** The product of a purchase that the store has not concluded. */
-  awaited: z.string().nullable(),
+  /** Purchases that were started and that the store has not completed. */
+  pendingProductIds: z.array(z.string()),
 });
 type Pending = z.infer<typeof pendingSchema>;
 
-const FINAL_REFUSALS: FailureCode[] = ['invalid_receipt', 'receipt_used'];
+const PERMANENT_ERROR_CODES: FailureCode[] = ['invalid_receipt', 'receipt_used'];
 
 /** Carries purchases from the store to the server, which alone grants access. */
 export interface Purchases {
@@ -37,75 +37,80 @@ export function createPurchases({
   data: AccountData;
   records: RecordStore;
 }): Purchases {
-  const inTurn = pLimit(1);
+  const runExclusive = pLimit(1);
   const readPending = async (): Promise<Pending> =>
-    (await data.readEntry('receipts', pendingSchema)) ?? { receipts: [], awaited: null };
-  const editPending = async (edit: (pending: Pending) => Partial<Pending>): Promise<void> => {
+    (await data.readEntry('receipts', pendingSchema)) ?? { receipts: [], pendingProductIds: [] };
+  const updatePending = async (edit: (pending: Pending) => Partial<Pending>): Promise<void> => {
     const pending = await readPending();
     await data.writeEntry('receipts', { ...pending, ...edit(pending) });
   };
 
-  const keep = (owned: readonly StoreEntitlement[]): Promise<void> =>
-    editPending(({ receipts, awaited }) => ({
+  const storeReceipts = (owned: readonly StoreEntitlement[]): Promise<void> =>
+    updatePending(({ receipts, pendingProductIds }) => ({
       receipts: [...new Set([...receipts, ...owned.map(({ receipt }) => receipt)])],
-      awaited: owned.some(({ productId }) => productId === awaited) ? null : awaited,
+      pendingProductIds: pendingProductIds.filter((id) => !owned.some(({ productId }) => productId === id)),
     }));
 
-  async function adoptEntitlements(call: Omit<Call<unknown>, 'read'>): Promise<void> {
-    records.receive(await api({ ...call, read: jsonAs(entitlementListSchema) }));
+  async function requestEntitlements(call: Omit<Call<unknown>, 'read'>): Promise<void> {
+    records.applyResponse(await api({ ...call, read: jsonAs(entitlementListSchema) }));
   }
 
-  async function deliver(): Promise<void> {
-    let refusal: unknown;
+  async function uploadReceipts(): Promise<void> {
+    let permanentError: unknown;
     for (const receipt of (await readPending()).receipts) {
       try {
-        await adoptEntitlements({ method: 'post', path: 'billing/receipts', json: { receipt } });
+        await requestEntitlements({ method: 'post', path: 'billing/receipts', json: { receipt } });
       } catch (error) {
-        if (!FINAL_REFUSALS.includes(failureOf(error).code)) throw error;
-        refusal = error;
+        if (!PERMANENT_ERROR_CODES.includes(failureOf(error).code)) throw error;
+        permanentError = error;
       }
-      await editPending(({ receipts }) => ({ receipts: receipts.filter((other) => other !== receipt) }));
+      await updatePending(({ receipts }) => ({ receipts: receipts.filter((other) => other !== receipt) }));
     }
-    if (refusal) throw refusal;
+    if (permanentError) throw permanentError;
   }
 
-  async function buy(productId: string): ReturnType<Purchases['buy']> {
-    // Nobody should pay while the server that unlocks the course is out of reach.
-    await adoptEntitlements({ path: 'entitlements' });
-    await editPending(() => ({ awaited: productId }));
+  async function buyProduct(productId: string): ReturnType<Purchases['buy']> {
+    // Fails before the payment if the server, which grants the entitlement, is unreachable.
+    await requestEntitlements({ path: 'entitlements' });
+    const { pendingProductIds } = await readPending();
+    await updatePending(() => ({ pendingProductIds: [...pendingProductIds, productId] }));
     let outcome: PurchaseOutcome | undefined;
     try {
       outcome = await billing.purchase(productId);
     } finally {
-      if (!outcome || outcome.status === 'cancelled') await editPending(() => ({ awaited: null }));
+      if (!outcome || outcome.status === 'cancelled') await updatePending(() => ({ pendingProductIds }));
     }
     if (outcome.status !== 'purchased') return outcome.status;
-    await keep([outcome]);
+    await storeReceipts([outcome]);
     try {
-      await deliver();
+      await uploadReceipts();
       return 'purchased';
     } catch (error) {
-      if (FINAL_REFUSALS.includes(failureOf(error).code)) throw error;
+      if (PERMANENT_ERROR_CODES.includes(failureOf(error).code)) throw error;
       return 'undelivered';
     }
   }
 
   return {
     products: () => billing.getProducts(),
-    buy: (productId) => inTurn(buy, productId),
+    buy: (productId) => runExclusive(buyProduct, productId),
     restore: () =>
-      inTurn(async () => {
-        await adoptEntitlements({ path: 'entitlements' });
-        await keep(await billing.restore());
-        await deliver();
+      runExclusive(async () => {
+        await requestEntitlements({ path: 'entitlements' });
+        await storeReceipts(await billing.restore());
+        await uploadReceipts();
       }),
     deliverPending: () =>
-      inTurn(async () => {
-        // Only the purchase that this account began: the store's others may belong to someone else on this phone.
-        const { awaited } = await readPending();
-        if (awaited)
-          await keep((await billing.getEntitlements()).filter(({ productId }) => productId === awaited));
-        await deliver();
+      runExclusive(async () => {
+        // Only `pendingProductIds`: the store's other purchases may belong to another account on this device.
+        const { pendingProductIds } = await readPending();
+        if (pendingProductIds.length > 0)
+          await storeReceipts(
+            (await billing.getEntitlements()).filter(({ productId }) =>
+              pendingProductIds.includes(productId),
+            ),
+          );
+        await uploadReceipts();
       }),
   };
 }

@@ -2,71 +2,123 @@ import {
   COLLECTION_NAMES,
   COLLECTIONS,
   entitlementSchema,
+  hashOf,
+  keyOf,
   type Change,
   type Collection,
 } from '@stationsklar/core';
 import { z } from 'zod';
-import type { AccountData } from '../learner/account-data';
-import { addressOf, NO_RECORDS, withChanges, type RecordsState } from './records-state';
+import { getShardNames, type AccountData } from '../learner/account-data';
+import { addressOf, listRecords, NO_RECORDS, withChanges, type RecordsState } from './records-state';
 
-const COMPACT_AT = 60;
+/** The number of changes in the journal at which they are moved into the snapshots. */
+export const COMPACTION_THRESHOLD = 60;
+
+const collectionSchema = z.enum(COLLECTION_NAMES);
+const rawChangeSchema = z.object({ collection: collectionSchema, record: z.unknown() });
+type RawChange = z.infer<typeof rawChangeSchema>;
 
 const journalSchema = z.object({
-  changes: z.array(z.object({ collection: z.enum(COLLECTION_NAMES), record: z.unknown() })),
-  queue: z.array(z.string()),
+  changes: z.array(rawChangeSchema),
+  queue: z.array(z.templateLiteral([collectionSchema, '/', z.string()])),
+  queueEmptyAtMs: z.number(),
   cursor: z.string().nullable(),
   clockOffsetMs: z.number(),
   entitlements: z.array(entitlementSchema),
 });
 
-const parseChange = (collection: Collection, record: unknown): Change =>
-  ({ collection, record: COLLECTIONS[collection].schema.parse(record) }) as Change;
-
-/**
- * On disk each collection has a snapshot, and one small journal holds what changed since, with the queue.
- * So an answer is one atomic write whose size does not grow with the history.
- */
-export interface Journal {
-  stored: RecordsState;
-  note(changes: readonly Change[]): void;
-  /** Calls must not overlap. */
-  save(state: RecordsState): Promise<void>;
+function parseChanges(rawChanges: readonly RawChange[]): { valid: Change[]; invalid: RawChange[] } {
+  const valid: Change[] = [];
+  const invalid: RawChange[] = [];
+  for (const { collection, record } of rawChanges) {
+    const parsed = COLLECTIONS[collection].schema.safeParse(record);
+    if (parsed.success) valid.push({ collection, record: parsed.data } as Change);
+    else invalid.push({ collection, record });
+  }
+  return { valid, invalid };
 }
 
-export async function openJournal(data: AccountData): Promise<Journal> {
-  const readSnapshot = async (collection: Collection): Promise<Change[]> =>
-    ((await data.readEntry(collection, z.array(z.unknown()))) ?? []).map((record) =>
-      parseChange(collection, record),
+async function readSnapshot(data: AccountData, collection: Collection): Promise<RawChange[]> {
+  const shards = await Promise.all(
+    getShardNames(collection).map((name) => data.readEntry(name, z.array(z.unknown()))),
+  );
+  return shards.flatMap((records) => records ?? []).map((record) => ({ collection, record }));
+}
+
+async function writeSnapshot(data: AccountData, collection: Collection, state: RecordsState): Promise<void> {
+  const shardNames = getShardNames(collection);
+  const changes = listRecords(state, collection);
+  for (const [shardIndex, name] of shardNames.entries()) {
+    const shard = changes.filter((change) => hashOf(keyOf(change)) % shardNames.length === shardIndex);
+    await data.writeEntry(
+      name,
+      shard.map(({ record }) => record),
     );
+  }
+}
+
+/** The file is named after its content, so a retry is idempotent and earlier files are kept. */
+async function writeQuarantineFile(data: AccountData, changes: readonly RawChange[]): Promise<void> {
+  await data.writeFile(`quarantine/${hashOf(JSON.stringify(changes))}.json`, changes);
+}
+
+/**
+ * Each collection has a snapshot, and one small journal entry holds the later changes and the queue.
+ * An answer is therefore one atomic write whose size does not grow with the synced history.
+ */
+export interface Journal {
+  initialState: RecordsState;
+  /** Includes `changes` in the next `saveState`. */
+  appendChanges(changes: readonly Change[]): void;
+  /** Calls must not overlap. */
+  saveState(state: RecordsState): Promise<void>;
+}
+
+/**
+ * Writes nothing, and rejects if an entry cannot be read or parsed. A single record that fails its schema does not
+ * block the others: it is copied to a quarantine file before its entry is rewritten.
+ */
+export async function openJournal(data: AccountData): Promise<Journal> {
   const [journal, ...snapshots] = await Promise.all([
     data.readEntry('journal', journalSchema),
-    ...COLLECTION_NAMES.map(readSnapshot),
+    ...COLLECTION_NAMES.map((collection) => readSnapshot(data, collection)),
   ]);
+  const { changes: rawJournalChanges = [], ...metadata } = journal ?? {};
+  const snapshotChanges = parseChanges(snapshots.flat());
+  const journalChanges = parseChanges(rawJournalChanges);
+  let invalidChanges = [...snapshotChanges.invalid, ...journalChanges.invalid];
 
-  const recent = new Map<string, Change>();
-  const note = (changes: readonly Change[]): void =>
-    changes.forEach((change) => recent.set(addressOf(change), change));
-  const { changes: journalled = [], ...bookkeeping } = journal ?? {};
-  note(journalled.map(({ collection, record }) => parseChange(collection, record)));
+  const initialState = withChanges({ ...NO_RECORDS, ...metadata }, [
+    ...snapshotChanges.valid,
+    ...journalChanges.valid,
+  ]);
+  // Without a cursor, the next sync fetches the server's copies of the invalid records.
+  if (invalidChanges.length > 0) initialState.cursor = null;
 
-  // The journal on disk already holds these changes, so a kill in between loses nothing.
-  async function compact(state: RecordsState, changes: readonly Change[]): Promise<void> {
-    for (const collection of new Set(changes.map((change) => change.collection))) {
-      await data.writeEntry(collection, Object.values(state[collection]));
-    }
+  const uncompacted = new Map<string, Change>();
+  function appendChanges(changes: readonly Change[]): void {
+    for (const change of changes) uncompacted.set(addressOf(change), change);
+  }
+  appendChanges(journalChanges.valid);
+
+  async function saveState(state: RecordsState): Promise<void> {
+    const { queue, queueEmptyAtMs, cursor, clockOffsetMs, entitlements } = state;
+    const changes = [...uncompacted.values()];
+    if (invalidChanges.length > 0) await writeQuarantineFile(data, invalidChanges);
+    await data.writeEntry('journal', { changes, queue, queueEmptyAtMs, cursor, clockOffsetMs, entitlements });
+    if (changes.length >= COMPACTION_THRESHOLD || invalidChanges.length > 0)
+      await compactJournal(state, changes);
+  }
+
+  // The stored journal already contains `changes`, so a kill between these writes loses nothing.
+  async function compactJournal(state: RecordsState, changes: readonly Change[]): Promise<void> {
+    const collections = new Set([...changes, ...invalidChanges].map(({ collection }) => collection));
+    for (const collection of collections) await writeSnapshot(data, collection, state);
+    invalidChanges = [];
     for (const change of changes) {
-      if (recent.get(addressOf(change)) === change) recent.delete(addressOf(change));
+      if (uncompacted.get(addressOf(change)) === change) uncompacted.delete(addressOf(change));
     }
   }
 
-  return {
-    stored: withChanges({ ...NO_RECORDS, ...bookkeeping }, [...snapshots.flat(), ...recent.values()]),
-    note,
-    async save(state) {
-      const { queue, cursor, clockOffsetMs, entitlements } = state;
-      const changes = [...recent.values()];
-      await data.writeEntry('journal', { changes, queue, cursor, clockOffsetMs, entitlements });
-      if (changes.length >= COMPACT_AT) await compact(state, changes);
-    },
-  };
+  return { initialState, appendChanges, saveState };
 }

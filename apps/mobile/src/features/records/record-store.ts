@@ -1,10 +1,15 @@
-import { nextStamp, type Change, type Instant } from '@stationsklar/core';
+import { COLLECTION_NAMES, nextStamp, type Change, type Instant } from '@stationsklar/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountData } from '../learner/account-data';
+import { correctQueuedTimestamps } from './clock-skew';
 import { openJournal } from './journal';
-import { addressOf, reconcile, withChanges, type RecordsState } from './records-state';
+import { addressOf, listRecords, reconcileChanges, withChanges, type RecordsState } from './records-state';
 
-type ServerFacts = Partial<Pick<RecordsState, 'cursor' | 'clockOffsetMs' | 'entitlements'>>;
+interface ServerResponse extends Partial<Pick<RecordsState, 'cursor' | 'entitlements'>> {
+  sent?: readonly Change[];
+  received?: readonly Change[];
+  serverTime?: Instant;
+}
 
 export interface RecordStore {
   state: StoreApi<RecordsState>;
@@ -14,8 +19,10 @@ export interface RecordStore {
   stampAfter(previous: { updatedAt: Instant } | undefined): Instant;
   /** Applies the learner's changes at once, queues them for the server and saves both in one write. */
   commit(changes: readonly Change[]): void;
-  /** Takes in what the server answered to `sent`. */
-  receive(exchange: { sent?: readonly Change[]; received?: readonly Change[] } & ServerFacts): void;
+  /** Dequeues `sent`, merges `received` and derives the clock offset from `serverTime`. */
+  applyResponse(response: ServerResponse): void;
+  /** Resets the cursor and queues every record. The next sync fetches everything and uploads what the server lacks. */
+  requeueAllRecords(): void;
   /** Resolves once everything so far is on disk or `saveFailed` says otherwise. */
   save(): Promise<void>;
 }
@@ -23,42 +30,59 @@ export interface RecordStore {
 /** Rejects if the stored state cannot be read, and then writes nothing. */
 export async function openRecordStore(data: AccountData, now: () => Date): Promise<RecordStore> {
   const journal = await openJournal(data);
-  const state = createStore(() => journal.stored);
+  const state = createStore(() => journal.initialState);
   const saveFailed = createStore(() => false);
-  let onDisk = journal.stored;
-  let writes = Promise.resolve();
+  let persistedState = journal.initialState;
+  let lastWrite = Promise.resolve();
 
-  async function writeLatest(): Promise<void> {
-    const latest = state.getState();
-    if (latest === onDisk) return;
+  async function writeLatestState(): Promise<void> {
+    const latestState = state.getState();
+    if (latestState === persistedState) return;
     try {
-      await journal.save(latest);
-      onDisk = latest;
+      await journal.saveState(latestState);
+      persistedState = latestState;
       saveFailed.setState(false);
     } catch {
       saveFailed.setState(true);
     }
   }
-  const save = (): Promise<void> => (writes = writes.then(writeLatest));
 
-  function apply(changes: readonly Change[], bookkeeping: Partial<RecordsState>): void {
-    journal.note(changes);
-    state.setState({ ...withChanges(state.getState(), changes), ...bookkeeping });
-    void save();
+  function enqueueWrite(): Promise<void> {
+    lastWrite = lastWrite.then(writeLatestState);
+    return lastWrite;
+  }
+
+  function applyChanges(changes: readonly Change[], metadata: Partial<RecordsState>): void {
+    journal.appendChanges(changes);
+    state.setState({ ...withChanges(state.getState(), changes), ...metadata });
+    void enqueueWrite();
+  }
+
+  function updateClockOffset(serverTimeMs: number): void {
+    const clockOffsetMs = serverTimeMs - now().getTime();
+    applyChanges(correctQueuedTimestamps(state.getState(), serverTimeMs, clockOffsetMs), { clockOffsetMs });
   }
 
   return {
     state,
     saveFailed,
-    save,
+    save: enqueueWrite,
     stampAfter: (previous) =>
       nextStamp(new Date(now().getTime() + state.getState().clockOffsetMs), previous?.updatedAt),
     commit(changes) {
-      apply(changes, { queue: [...new Set([...state.getState().queue, ...changes.map(addressOf)])] });
+      applyChanges(changes, { queue: [...new Set([...state.getState().queue, ...changes.map(addressOf)])] });
     },
-    receive({ sent = [], received = [], ...facts }) {
-      const { adopted, queue } = reconcile(state.getState(), sent, received);
-      apply(adopted, { ...facts, queue });
+    applyResponse({ sent = [], received = [], serverTime, ...metadata }) {
+      if (serverTime) updateClockOffset(Date.parse(serverTime));
+      const current = state.getState();
+      const { accepted, queue } = reconcileChanges(current, sent, received);
+      const queueEmptyAtMs =
+        serverTime && queue.length === 0 ? Date.parse(serverTime) : current.queueEmptyAtMs;
+      applyChanges(accepted, { ...metadata, queue, queueEmptyAtMs });
+    },
+    requeueAllRecords() {
+      const queue = COLLECTION_NAMES.flatMap((name) => listRecords(state.getState(), name)).map(addressOf);
+      applyChanges([], { queue, queueEmptyAtMs: 0, cursor: null });
     },
   };
 }

@@ -14,6 +14,8 @@ export type Records = { readonly [C in Collection]: Readonly<Record<string, Reco
 export interface RecordsState extends Records {
   /** The addresses of the records that the server has not acknowledged yet, oldest first. */
   queue: readonly string[];
+  /** The server time of the last response that left the queue empty. */
+  queueEmptyAtMs: number;
   cursor: string | null;
   /** How far the server's clock is ahead of the device's. */
   clockOffsetMs: number;
@@ -28,6 +30,7 @@ export const NO_RECORDS: RecordsState = {
   streak: {},
   profile: {},
   queue: [],
+  queueEmptyAtMs: 0,
   cursor: null,
   clockOffsetMs: 0,
   entitlements: [],
@@ -43,6 +46,14 @@ export function heldAt(records: Records, address: string): Change | undefined {
   return record && ({ collection, record } as Change);
 }
 
+export function listRecords(records: Records, collection: Collection): Change[] {
+  return Object.values(records[collection]).map((record) => ({ collection, record }) as Change);
+}
+
+export function listQueuedChanges(state: RecordsState): Change[] {
+  return state.queue.flatMap((address) => heldAt(state, address) ?? []);
+}
+
 export function withChanges(state: RecordsState, changes: readonly Change[]): RecordsState {
   const touched: Partial<Record<Collection, Record<string, unknown>>> = {};
   for (const change of changes) {
@@ -51,23 +62,30 @@ export function withChanges(state: RecordsState, changes: readonly Change[]): Re
   return { ...state, ...(touched as Partial<Records>) };
 }
 
-/** What a sync's answer means here: which of its records to adopt, and what stays in the queue. */
-export function reconcile(
+/** Returns the `received` changes that replace local records, and the queue without the resolved addresses. */
+export function reconcileChanges(
   state: RecordsState,
   sent: readonly Change[],
   received: readonly Change[],
-): { adopted: Change[]; queue: string[] } {
-  // A record that changed again while it was on its way is not acknowledged.
+): { accepted: Change[]; queue: readonly string[] } {
+  // A record that changed again while the request was in flight is not acknowledged.
   const acknowledged = new Set(
     sent.filter((change) => heldAt(state, addressOf(change))?.record === change.record).map(addressOf),
   );
-  const adopted = received.filter((change) => {
-    const held = heldAt(state, addressOf(change));
-    // The server may have pulled a stamp back from the future; then its copy counts although it is older.
-    return held && acknowledged.has(addressOf(change))
-      ? versionOf(change) !== versionOf(held)
-      : supersedes(change, held);
-  });
-  const settled = new Set([...acknowledged, ...adopted.map(addressOf)]);
-  return { adopted, queue: state.queue.filter((address) => !settled.has(address)) };
+  const resolved = new Set(acknowledged);
+  const accepted: Change[] = [];
+  for (const remote of received) {
+    const address = addressOf(remote);
+    const local = heldAt(state, address);
+    // For an acknowledged record the server's copy wins even if older, because `updatedAt` may have been clamped.
+    if (local && supersedes(local, remote) && !acknowledged.has(address)) continue;
+    resolved.add(address);
+    // Two devices can finish one attempt differently. Both results have the same version, and the server's wins.
+    if (!local || remote.collection === 'simulationResults' || versionOf(remote) !== versionOf(local)) {
+      accepted.push(remote);
+    }
+  }
+  const queue = state.queue.filter((address) => !resolved.has(address) && heldAt(state, address));
+  // An unchanged queue keeps its identity, because a new array schedules another sync.
+  return { accepted, queue: queue.length < state.queue.length ? queue : state.queue };
 }

@@ -64,20 +64,21 @@ export function createRoundSession(
     speakingSince: null,
   }));
 
-  function apply(event: RoundEvent, effect?: Parameters<RoundSession['submit']>[1]): boolean {
+  function applyEvent(event: RoundEvent, effect?: Parameters<RoundSession['submit']>[1]): boolean {
     const before = state.getState().round;
     const round = reduceRound(before, event, activity.activityType, now());
     if (round === before) return false;
 
-    const today = dayOf(now());
+    // An attempt that timed out while the app was closed counts for the day of its deadline.
+    const finishedOn = round.finishedAt && dayOf(new Date(round.finishedAt));
     const answeredId =
       round.answers.length > before.answers.length ? round.itemIds[before.answers.length] : undefined;
     // A finished simulation stays open until its result is saved or discarded, so that it survives a kill.
-    const closes = round.finishedAt !== null && activity.activityType !== 'simulation';
+    const isClosed = round.finishedAt !== null && activity.activityType !== 'simulation';
     records.commit([
-      ...(answeredId && effect ? [effect(answeredId, today)] : []),
-      closes ? roundClosed(records, activity, round) : roundSaved(records, activity, round),
-      ...(round.finishedAt && round.answers.length > 0 ? [roundCounted(records, today)] : []),
+      ...(answeredId && effect ? [effect(answeredId, dayOf(now()))] : []),
+      isClosed ? roundClosed(records, activity, round) : roundSaved(records, activity, round),
+      ...(finishedOn && round.answers.length > 0 ? [roundCounted(records, finishedOn)] : []),
     ]);
     state.setState({ round, ...(answeredId === undefined && { step: round.answers.length }) });
     return answeredId !== undefined;
@@ -85,10 +86,10 @@ export function createRoundSession(
 
   return {
     state,
-    dispatch: (event) => void apply(event),
+    dispatch: (event) => void applyEvent(event),
     submit(answer, effect) {
       const { step, isSettled } = state.getState();
-      return isSettled && apply({ type: 'answered', step, answer }, effect);
+      return isSettled && applyEvent({ type: 'answered', step, answer }, effect);
     },
     async next() {
       await records.save();
@@ -100,8 +101,11 @@ export function createRoundSession(
     setSpeaking(isSpeaking) {
       const { speakingSince } = state.getState();
       if (speakingSince)
-        apply({ type: 'spoke', ms: Math.min(now().getTime() - speakingSince.getTime(), MAX_SPEAKING_MS) });
-      else apply({ type: 'clockChecked' });
+        applyEvent({
+          type: 'spoke',
+          ms: Math.min(now().getTime() - speakingSince.getTime(), MAX_SPEAKING_MS),
+        });
+      else applyEvent({ type: 'clockChecked' });
       state.setState({ speakingSince: isSpeaking ? now() : null });
     },
   };

@@ -14,14 +14,17 @@ export function startAttempt({ records }: Parts, dialogueId: string, round: Roun
   records.commit([roundSaved(records, simulationRef(dialogueId), round)]);
 }
 
+/** Idempotent: the first result with `result.id` is kept. Rejects if the write fails. */
 export async function saveAttempt(
   { records, data }: Parts,
   result: SimulationResult,
   round: Round,
 ): Promise<void> {
-  const saved = await fileTranscript(data, result);
-  records.commit([saved, roundClosed(records, simulationRef(result.dialogueId), round)]);
+  const isNew = !(result.id in records.state.getState().simulationResults);
+  const resultChanges = isNew ? [await fileTranscript(data, result)] : [];
+  records.commit([...resultChanges, roundClosed(records, simulationRef(result.dialogueId), round)]);
   await records.save();
+  if (records.saveFailed.getState()) throw new Error(`Failed to persist simulation result ${result.id}`);
 }
 
 export function discardAttempt({ records }: Parts, dialogueId: string, round: Round): void {

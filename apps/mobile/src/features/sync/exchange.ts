@@ -1,77 +1,80 @@
 import {
-  MAX_SYNC_RECORDS,
   packChanges,
   syncResponseSchema,
   unpackChanges,
-  type Change,
   type SyncRequest,
+  type SyncResponse,
 } from '@stationsklar/core';
 import { jsonAs, type Http } from '../../services/http';
 import type { AccountData } from '../learner/account-data';
+import { CLOCK_TOLERANCE_MS, hasFutureTimestamps } from '../records/clock-skew';
 import type { RecordStore } from '../records/record-store';
-import { heldAt, type RecordsState } from '../records/records-state';
-import { fileTranscript, withTranscript } from '../records/transcripts';
+import type { RecordsState } from '../records/records-state';
+import { fileTranscript } from '../records/transcripts';
+import { buildBatch, EMPTY_BATCH, type Batch } from './batch';
 
-// At three bytes a character this stays under the server's 1 MB, and it gets through a weak signal in time.
-const MAX_BATCH_CHARACTERS = 200_000;
-
-export interface SyncParts {
+export interface SyncDependencies {
   api: Http;
   data: AccountData;
   records: RecordStore;
   now: () => Date;
 }
 
-/** Sends the queue and fetches what changed, batch by batch, until both sides are level. */
-export async function exchangeAll(parts: SyncParts): Promise<void> {
-  let isLevel = false;
-  while (!isLevel) isLevel = await exchangeBatch(parts);
+/** Uploads the queue and fetches the server's changes, batch by batch, until neither side has more. */
+export async function exchangeChanges(dependencies: SyncDependencies): Promise<void> {
+  const seenCursors = new Set<string>();
+  let response: SyncResponse | undefined;
+  for (;;) {
+    const state = dependencies.records.state.getState();
+    const isFetchOnly = mustFetchBeforeUpload(state, response);
+    const batch = isFetchOnly ? EMPTY_BATCH : await buildBatch(state, dependencies.data);
+    if (response && !isFetchOnly && batch.sent.length === 0) return;
+
+    response = await exchangeBatch(dependencies, batch);
+    if (response.hasMore && seenCursors.has(response.cursor)) {
+      throw new Error(`PUT /sync repeated cursor ${response.cursor} with hasMore=true`);
+    }
+    seenCursors.add(response.cursor);
+  }
 }
 
-async function exchangeBatch({ api, data, records, now }: SyncParts): Promise<boolean> {
-  const before = records.state.getState();
-  const { sent, payload } = await nextBatch(before, data);
-  const request: SyncRequest = { cursor: before.cursor, ...packChanges(payload) };
-  const response = await api({
-    method: 'put',
-    path: 'sync',
-    json: request,
-    read: jsonAs(syncResponseSchema),
-  });
-  const clockOffsetMs = Date.parse(response.serverTime) - now().getTime();
+/** Fetching first dequeues what the server already has, and corrects skewed timestamps before they win a merge. */
+function mustFetchBeforeUpload(state: RecordsState, lastResponse: SyncResponse | undefined): boolean {
+  if (state.cursor === null || lastResponse?.hasMore) return true;
+  return hasFutureTimestamps(
+    state,
+    lastResponse ? Date.parse(lastResponse.serverTime) : state.queueEmptyAtMs,
+  );
+}
 
+async function exchangeBatch(
+  { api, data, records, now }: SyncDependencies,
+  { sent, payload }: Batch,
+): Promise<SyncResponse> {
+  const stateAtRequest = records.state.getState();
+  const requestedAtMs = now().getTime();
+  const json: SyncRequest = { cursor: stateAtRequest.cursor, ...packChanges(payload) };
+  const response = await api({ method: 'put', path: 'sync', json, read: jsonAs(syncResponseSchema) });
   const received = await Promise.all(
     unpackChanges(response).map(async (change) =>
       change.collection === 'simulationResults' ? fileTranscript(data, change.record) : change,
     ),
   );
-  // A code redeemed meanwhile is newer than this answer's list.
-  const { entitlements } =
-    records.state.getState().entitlements === before.entitlements ? response : records.state.getState();
-  // Rejected records count as acknowledged: they stay on this device and block nothing.
-  records.receive({ sent, received, cursor: response.cursor, clockOffsetMs, entitlements });
+
+  // The cursor decreases only if the server was restored from a backup.
+  if (Number(response.cursor) < Number(stateAtRequest.cursor)) records.requeueAllRecords();
+  // The app may have been suspended while the request was in flight.
+  const isServerTimeFresh = now().getTime() - requestedAtMs < CLOCK_TOLERANCE_MS;
+  // A purchase or a redeemed code may have completed while the request was in flight.
+  const areEntitlementsFresh = records.state.getState().entitlements === stateAtRequest.entitlements;
+  records.applyResponse({
+    // Includes the records in `response.rejected`, so that they do not block the queue.
+    sent,
+    received,
+    cursor: response.cursor,
+    ...(isServerTimeFresh && { serverTime: response.serverTime }),
+    ...(areEntitlementsFresh && { entitlements: response.entitlements }),
+  });
   await records.save();
-  return !response.hasMore && sent.length === before.queue.length;
-}
-
-async function nextBatch(
-  state: RecordsState,
-  data: AccountData,
-): Promise<{ sent: Change[]; payload: Change[] }> {
-  const queued = state.queue.slice(0, MAX_SYNC_RECORDS).flatMap((address) => heldAt(state, address) ?? []);
-  const payload: Change[] = [];
-  let characters = 0;
-  for (const change of queued) {
-    if (characters > MAX_BATCH_CHARACTERS) break;
-    const whole = await inFull(change, data);
-    characters += JSON.stringify(whole.record).length;
-    payload.push(whole);
-  }
-  return { sent: queued.slice(0, payload.length), payload };
-}
-
-async function inFull(change: Change, data: AccountData): Promise<Change> {
-  if (change.collection !== 'simulationResults') return change;
-  // A damaged transcript must not hold up the queue; the scores still go.
-  return { ...change, record: await withTranscript(data, change.record).catch(() => change.record) };
+  return response;
 }

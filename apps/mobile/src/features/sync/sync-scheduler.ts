@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { exchangeAll, type SyncParts } from './exchange';
+import { exchangeChanges, type SyncDependencies } from './exchange';
 
-const AFTER_ANSWER_MS = 2000;
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const DELAY_AFTER_ANSWER_MS = 2000;
+const INITIAL_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 export interface SyncScheduler {
   /** False after a sync failed, until one succeeds. */
@@ -14,49 +14,60 @@ export interface SyncScheduler {
   stop(): Promise<void>;
 }
 
-export function createSyncScheduler(parts: SyncParts): SyncScheduler {
-  const { state } = parts.records;
+export function createSyncScheduler(dependencies: SyncDependencies): SyncScheduler {
+  const { state } = dependencies.records;
   const isReachable = createStore(() => true);
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
+  let retryCount = 0;
   let isStopped = false;
-  let running = Promise.resolve(true);
-  let waiting: Promise<boolean> | undefined;
+  let lastSync = Promise.resolve(true);
+  /** The sync that has been requested but has not started. */
+  let pendingSync: Promise<boolean> | undefined;
 
-  function flushIn(ms: number): void {
-    if (!isStopped) timer ??= setTimeout(() => void flush(), ms);
+  function scheduleFlush(delayMs: number): void {
+    if (!isStopped) timer ??= setTimeout(() => void flushQueue(), delayMs);
   }
 
-  async function sync(): Promise<boolean> {
-    waiting = undefined;
+  async function runSync(): Promise<boolean> {
+    pendingSync = undefined;
     clearTimeout(timer);
     timer = undefined;
     if (isStopped) return false;
-    try {
-      await exchangeAll(parts);
-      failures = 0;
-    } catch {
-      flushIn(Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS));
-      failures += 1;
+
+    const hasSucceeded = await exchangeChanges(dependencies).then(
+      () => true,
+      () => false,
+    );
+    // A successful sync leaves a result in the queue if its transcript could not be read.
+    const isQueueEmpty = state.getState().queue.length === 0;
+    if (hasSucceeded && isQueueEmpty) {
+      retryCount = 0;
+    } else {
+      scheduleFlush(Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS));
+      retryCount += 1;
     }
-    isReachable.setState(failures === 0);
-    return state.getState().queue.length === 0;
+    isReachable.setState(hasSucceeded);
+    return isQueueEmpty;
   }
 
-  const flush = (): Promise<boolean> => (waiting ??= running = running.then(sync));
+  function flushQueue(): Promise<boolean> {
+    pendingSync ??= lastSync.then(runSync);
+    lastSync = pendingSync;
+    return pendingSync;
+  }
 
-  const unsubscribe = state.subscribe(({ queue }) => {
-    if (queue.length > 0) flushIn(AFTER_ANSWER_MS);
+  const unsubscribe = state.subscribe(({ queue }, previous) => {
+    if (queue !== previous.queue && queue.length > 0) scheduleFlush(DELAY_AFTER_ANSWER_MS);
   });
 
   return {
     isReachable,
-    flush,
+    flush: flushQueue,
     async stop() {
       isStopped = true;
       clearTimeout(timer);
       unsubscribe();
-      await running;
+      await lastSync;
     },
   };
 }
