@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { RoundMode } from '@stationsklar/core';
 import type { ReactElement } from 'react';
 import { minutesFor } from '../course/labels';
 import { DialogueFlow, type DialogueRoundProps } from '../dialogue/DialogueFlow';
@@ -9,8 +10,13 @@ import { useRun } from '../rounds/use-run';
 import { useRecordings } from '../speaking/use-recordings';
 import { ConversationSummary } from './ConversationSummary';
 
-export function ConversationScreen({ route }: StaticScreenProps<{ activityId: string }>): ReactElement {
-  return <DialogueFlow dialogueId={route.params.activityId} Intro={Scenario} Running={Conversation} />;
+export function ConversationScreen({
+  route,
+}: StaticScreenProps<{ activityId: string; initialMode?: RoundMode }>): ReactElement {
+  const { activityId, initialMode } = route.params;
+  return (
+    <DialogueFlow dialogueId={activityId} initialMode={initialMode} Intro={Scenario} Running={Conversation} />
+  );
 }
 
 function Scenario(props: IntroProps): ReactElement {

@@ -14,7 +14,7 @@ export interface DialogueRoundProps {
   initial: Round;
 }
 
-interface Props {
+interface Props extends Pick<IntroProps, 'initialMode'> {
   dialogueId: string;
   Intro: ComponentType<IntroProps>;
   Running: ComponentType<DialogueRoundProps>;
@@ -32,15 +32,20 @@ export function DialogueFlow(props: Props): ReactElement {
     <ContentGate packs={packs}>
       {({ dialogues }) => {
         const dialogue = dialogues.get(props.dialogueId);
-        return dialogue && pack ? <Loaded {...props} dialogue={dialogue} pack={pack} /> : <RemovedScreen />;
+        return dialogue && pack ? (
+          <LoadedDialogue {...props} dialogue={dialogue} pack={pack} />
+        ) : (
+          <RemovedScreen />
+        );
       }}
     </ContentGate>
   );
 }
 
-function Loaded({
+function LoadedDialogue({
   dialogue,
   pack,
+  initialMode,
   Intro,
   Running,
 }: Props & { dialogue: Dialogue; pack: Pack }): ReactElement {
@@ -51,5 +56,13 @@ function Loaded({
     saved?.revision === dialogue.revision || saved?.finishedAt ? saved : null,
   );
   if (round) return <Running dialogue={dialogue} initial={round} />;
-  return <Intro dialogue={dialogue} pack={pack} hasChanged={saved !== null} onStart={setRound} />;
+  return (
+    <Intro
+      dialogue={dialogue}
+      pack={pack}
+      hasChanged={saved !== null}
+      initialMode={initialMode}
+      onStart={setRound}
+    />
+  );
 }

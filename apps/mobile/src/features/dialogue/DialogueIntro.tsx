@@ -1,4 +1,10 @@
-import { READ_AND_PICK, startDialogueRound, type Dialogue, type Round } from '@stationsklar/core';
+import {
+  READ_AND_PICK,
+  startDialogueRound,
+  type Dialogue,
+  type Round,
+  type RoundMode,
+} from '@stationsklar/core';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -14,12 +20,14 @@ import { TopBar } from '../../components/TopBar';
 import type { Pack } from '../course/catalog';
 import { DownloadChip } from '../downloads/DownloadChip';
 import { CaseCard } from './CaseCard';
+import { MODE_OPTIONS } from './mode-options';
 
 export interface IntroProps {
   dialogue: Dialogue;
   pack: Pack;
   /** A saved round was given up because the dialogue has been edited since. */
   hasChanged: boolean;
+  initialMode?: RoundMode;
   onStart: (round: Round) => void;
 }
 
@@ -34,14 +42,15 @@ export function DialogueIntro({
   dialogue,
   pack,
   hasChanged,
+  initialMode = READ_AND_PICK,
   onStart,
   overline,
   chips,
   startLabel,
   children,
 }: Props): ReactElement {
-  const [mode, setMode] = useState(READ_AND_PICK);
-  const start = (): void => onStart(startDialogueRound(randomUUID(), dialogue, mode, new Date()));
+  const [mode, setMode] = useState(initialMode);
+  const startRound = (): void => onStart(startDialogueRound(randomUUID(), dialogue, mode, new Date()));
   return (
     <Screen
       header={
@@ -49,7 +58,7 @@ export function DialogueIntro({
           <DownloadChip pack={pack} />
         </TopBar>
       }
-      footer={<Button label={startLabel} onPress={start} />}
+      footer={<Button label={startLabel} onPress={startRound} />}
     >
       <Stack gap="none">
         <Text variant="overline" ink="muted">
@@ -63,6 +72,9 @@ export function DialogueIntro({
         {chips.map((chip) => (
           <Chip key={chip.label} {...chip} />
         ))}
+        {MODE_OPTIONS.filter(({ flag }) => initialMode[flag] && mode[flag]).map(({ title, tone }) => (
+          <Chip key={title} label={title} tone={tone} icon="checkmark" />
+        ))}
       </Row>
       {hasChanged && (
         <Notice kind="info" text="Wir haben dieses Gespräch überarbeitet. Deshalb beginnt es von vorn." />
@@ -73,22 +85,14 @@ export function DialogueIntro({
       </FadeUp>
       <FadeUp order={1}>
         <Section title="Näher an der echten Prüfung">
-          <SwitchRow
-            picture="microphone"
-            tone="violet"
-            title="Erst sprechen"
-            detail="Sie antworten laut, bevor Sie die Auswahl sehen."
-            value={mode.speakFirst}
-            onChange={(speakFirst) => setMode({ ...mode, speakFirst })}
-          />
-          <SwitchRow
-            picture="headphone"
-            tone="blue"
-            title="Nur hören"
-            detail="Sie hören Ihr Gegenüber, ohne mitzulesen."
-            value={mode.listenOnly}
-            onChange={(listenOnly) => setMode({ ...mode, listenOnly })}
-          />
+          {MODE_OPTIONS.map(({ flag, ...rowProps }) => (
+            <SwitchRow
+              key={flag}
+              {...rowProps}
+              value={mode[flag]}
+              onChange={(isEnabled) => setMode({ ...mode, [flag]: isEnabled })}
+            />
+          ))}
         </Section>
       </FadeUp>
     </Screen>
