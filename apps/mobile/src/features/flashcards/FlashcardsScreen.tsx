@@ -1,18 +1,17 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { daysBetween, firstAnswers, RATINGS, reviewQueue } from '@stationsklar/core';
+import { daysBetween, reviewQueue } from '@stationsklar/core';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { StateView } from '../../components/StateView';
-import { counted, formatDay, inDays } from '../../lib/german';
+import { formatDay, inDays } from '../../lib/german';
 import { useToday } from '../../lib/use-today';
 import { useCourse } from '../course/course-context';
 import type { Records } from '../records/records-state';
 import { useRecords } from '../records/use-records';
-import { Drill, type DrillEnd } from '../rounds/Drill';
+import { Drill } from '../rounds/Drill';
 import { drillScope, type DrillParams } from '../rounds/drill-scope';
-import { RoundSummary } from '../rounds/RoundSummary';
 import { CardQuestion } from './CardQuestion';
-import { RATING_LOOKS } from './RatingButtons';
+import { CardSummary } from './CardSummary';
 
 export function FlashcardsScreen({ route }: StaticScreenProps<DrillParams>): ReactElement {
   const today = useToday();
@@ -31,22 +30,6 @@ export function FlashcardsScreen({ route }: StaticScreenProps<DrillParams>): Rea
       question={(item, run) => item.kind === 'card' && <CardQuestion card={item.card} run={run} />}
       summary={(end) => <CardSummary {...end} />}
       empty={<NothingDue cardIds={itemIds} moduleId={course.activities.get(activity.activityId)?.pack.id} />}
-    />
-  );
-}
-
-function CardSummary({ run, onAgain }: DrillEnd): ReactElement {
-  const ratings = firstAnswers(run.round).map((answer) => answer.choice);
-  return (
-    <RoundSummary
-      run={run}
-      title="Runde geschafft!"
-      text={`Sie haben ${counted(ratings.length, 'Karte', 'Karten')} geübt.`}
-      stats={RATINGS.map((rating) => ({
-        ...RATING_LOOKS[rating],
-        value: ratings.filter((given) => given === rating).length,
-      }))}
-      offer={onAgain && { label: 'Neue Runde', onPress: onAgain }}
     />
   );
 }
