@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { PictureTile } from '../../components/Picture';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useRoom } from '../../lib/use-room';
 import { Choices } from '../rounds/Choices';
 import { FeedbackSheet } from '../rounds/FeedbackSheet';
 import { FollowingScroller, ScrollAnchor } from '../rounds/FollowingScroller';
@@ -30,6 +31,7 @@ const DIRECTIONS = {
 
 export function RegisterQuestion({ pair, run }: { pair: RegisterPair; run: Run }): ReactElement {
   const { from, to, title } = DIRECTIONS[pair.direction];
+  const sheetCoversChoices = useRoom() !== 'ample';
   return (
     <>
       <FollowingScroller>
@@ -57,6 +59,11 @@ export function RegisterQuestion({ pair, run }: { pair: RegisterPair; run: Run }
       </FollowingScroller>
       {run.answer && (
         <FeedbackSheet verdict={run.answer.right ? RIGHT : WRONG} onNext={run.next}>
+          {!run.answer.right && sheetCoversChoices && (
+            <Card tone="brand">
+              <Text variant="strong" ink="brand">{`Richtig ist: „${sidesOf(pair).answer}“`}</Text>
+            </Card>
+          )}
           <KeyTerms pair={pair} />
         </FeedbackSheet>
       )}

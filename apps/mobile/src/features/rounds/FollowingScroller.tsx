@@ -11,25 +11,32 @@ const AnchorContext = createContext<((y: number) => void) | null>(null);
 export function FollowingScroller({ children }: { children: ReactNode }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const anchorY = useRef(0);
-  const isStill = useReducedMotion();
-  const follow = useCallback(
+  const isMotionReduced = useReducedMotion();
+  const scrollToAnchor = useCallback(
     (y?: number) => {
       anchorY.current = y ?? anchorY.current;
-      scroller.current?.scrollTo({ y: Math.max(0, anchorY.current - space.xs), animated: !isStill });
+      scroller.current?.scrollTo({ y: Math.max(0, anchorY.current - space.xs), animated: !isMotionReduced });
+      // Signals choices below the viewport on iOS; `persistentScrollbar` does the same on Android.
+      scroller.current?.flashScrollIndicators();
     },
-    [isStill],
+    [isMotionReduced],
   );
   return (
-    <Scroller ref={scroller} onLayout={() => follow()} onContentSizeChange={() => follow()}>
-      <AnchorContext value={follow}>{children}</AnchorContext>
+    <Scroller
+      ref={scroller}
+      persistentScrollbar
+      onLayout={() => scrollToAnchor()}
+      onContentSizeChange={() => scrollToAnchor()}
+    >
+      <AnchorContext value={scrollToAnchor}>{children}</AnchorContext>
     </Scroller>
   );
 }
 
 /** Must be a direct child of the scroller. Give it a new key to move it. */
 export function ScrollAnchor(): ReactElement {
-  const follow = useProvided(AnchorContext, 'scroller');
-  return <View onLayout={(event) => follow(event.nativeEvent.layout.y)} style={styles.withoutGap} />;
+  const scrollToAnchor = useProvided(AnchorContext, 'scroller');
+  return <View onLayout={(event) => scrollToAnchor(event.nativeEvent.layout.y)} style={styles.withoutGap} />;
 }
 
 const styles = StyleSheet.create({ withoutGap: { marginBottom: -space.md } });
