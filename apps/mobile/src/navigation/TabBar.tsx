@@ -14,6 +14,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.pill}>
         {state.routes.map(({ key, name }, index) => {
           const focused = index === state.index;
@@ -40,6 +41,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const useStyles = themedStyles((colors) => ({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: space.sm },
+  // Hides the content that scrolls through the gap below the tabs.
+  backdrop: {
+    position: 'absolute',
+    top: space.section,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.page,
+  },
   pill: {
     ...column,
     maxWidth: 520,
