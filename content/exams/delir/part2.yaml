@@ -1,5 +1,5 @@
 id: delir-2
-title: Übergabe an den Nachtdienst
+title: Übergabe bei Verwirrtheit
 speaker: { name: Vesna Simic, role: Pflegefachfrau im Nachtdienst, picture: woman-health-worker-medium, voice: woman }
 timeLimitSec: 1200
 scenario: Es ist 21 Uhr. Sie übergeben Herrn Strobel an Vesna Simic. Sie hat 24 Patienten zu versorgen, hat ihn schon rufen hören und will vor allem wissen, wie er sicher durch die Nacht kommt.

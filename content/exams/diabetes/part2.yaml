@@ -1,5 +1,5 @@
 id: diabetes-2
-title: Anruf bei der Dienstärztin
+title: Anruf wegen des Blutzuckers
 speaker: { name: Dr. Seidel, role: Dienstärztin, picture: woman-health-worker-light, voice: woman }
 timeLimitSec: 1200
 scenario: Sie sind Kim Santos von Station 3, Innere Medizin. Um 22 Uhr ist der Blutzucker von Herrn Tekin wieder gestiegen, und er hat Fieber. Sie rufen Dr. Seidel an, die ihn nicht kennt und wenig Zeit hat.

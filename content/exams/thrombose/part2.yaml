@@ -1,5 +1,5 @@
 id: thrombose-2
-title: Anruf bei der Dienstärztin
+title: Anruf wegen plötzlicher Atemnot
 speaker: { name: Dr. Weidner, role: Ärztin im Dienst, picture: woman-health-worker-light, voice: woman }
 timeLimitSec: 1200
 scenario: Sie sind Toni Zamora und haben Spätdienst auf der Inneren 2. Herr Uzun bekommt am Abend plötzlich schlecht Luft, eine Kollegin ist bei ihm. Um 19:45 Uhr rufen Sie die Dienstärztin an, die ihn nicht kennt.
