@@ -8,6 +8,8 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // `npm run test:release` reads the source map to verify that no dev or test module is bundled.
+  sourcemap: true,
   // Workspace packages are TypeScript source, so only they are bundled.
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@stationsklar/')),
 });
