@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 export const DOUBLE_TAP_MS = 350;
 
-/** False for as long after mounting as the second half of a double tap may take. */
-export function useSettled(): boolean {
-  const [isSettled, setSettled] = useState(false);
+/** Double-tap guard: false for DOUBLE_TAP_MS after mounting and after each change of `resetKey`. */
+export function useSettled(resetKey = 0): boolean {
+  const [settledKey, setSettledKey] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSettledKey(resetKey), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return isSettled;
+  }, [resetKey]);
+  return settledKey === resetKey;
 }

@@ -12,6 +12,7 @@ import { pageStyles } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Spacer } from '../../components/Stack';
 import { useRoom } from '../../lib/use-room';
+import { useSettled } from '../../lib/use-settled';
 import { Choices } from '../rounds/Choices';
 import { FollowingScroller } from '../rounds/FollowingScroller';
 import type { Run } from '../rounds/use-run';
@@ -36,8 +37,10 @@ interface Props {
 
 /** The one engine of conversations, simulations and mistake practice: the chat so far, and the turn at hand. */
 export function DialogueStep({ setting, dialogue, turn, run, recordings }: Props): ReactElement {
-  const { round, step, isSettled } = run;
-  const [spokenStep, setSpokenStep] = useState<number>();
+  const { round, step, isBetweenSteps } = run;
+  const [spokenStep, setSpokenStep] = useState(-1);
+  // After a spoken answer the choices appear under the record button.
+  const areChoicesSettled = useSettled(spokenStep);
   const room = useRoom();
   const reply = chosenReply(turn, run.answer);
   const judged = setting === 'exam' ? undefined : reply;
@@ -63,6 +66,7 @@ export function DialogueStep({ setting, dialogue, turn, run, recordings }: Props
           run={run}
           choices={replyChoices(turn, run.seed)}
           layout="sentences"
+          inert={!areChoicesSettled}
           onChosen={setting === 'exam' ? run.next : undefined}
         />
       </Section>
@@ -72,19 +76,21 @@ export function DialogueStep({ setting, dialogue, turn, run, recordings }: Props
     <>
       {isHeadingPinned && <View style={pageStyles.pinned}>{heading}</View>}
       <FollowingScroller>
-        {dialogue.turns.slice(0, dialogue.turns.indexOf(turn) + (isSettled ? 1 : 0)).map((asked, index) => (
-          <Exchange
-            key={asked.id}
-            speaker={dialogue.speaker}
-            turn={asked}
-            reply={replyTo(asked, index)}
-            isJudged={setting === 'guided' || (setting === 'excerpt' && asked === turn)}
-            isCurrent={asked === turn}
-            listenOnly={round.listenOnly}
-          />
-        ))}
-        {!isSettled && <TypingBubble speaker={dialogue.speaker} />}
-        {isSettled && !reply && (
+        {dialogue.turns
+          .slice(0, dialogue.turns.indexOf(turn) + (isBetweenSteps ? 0 : 1))
+          .map((asked, index) => (
+            <Exchange
+              key={asked.id}
+              speaker={dialogue.speaker}
+              turn={asked}
+              reply={replyTo(asked, index)}
+              isJudged={setting === 'guided' || (setting === 'excerpt' && asked === turn)}
+              isCurrent={asked === turn}
+              listenOnly={round.listenOnly}
+            />
+          ))}
+        {isBetweenSteps && <TypingBubble speaker={dialogue.speaker} />}
+        {!isBetweenSteps && !reply && (
           <>
             <Spacer />
             {!isHeadingPinned && heading}

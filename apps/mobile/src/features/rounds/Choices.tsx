@@ -15,6 +15,8 @@ interface Props {
   choices: Choice[];
   /** `words` sets short choices as tiles, two in a row. */
   layout: 'words' | 'sentences';
+  /** Ignores taps without changing the appearance. */
+  inert?: boolean;
   onChosen?: () => void;
 }
 
@@ -26,7 +28,7 @@ function verdictOf(choice: Choice, { answer }: Run): Verdict | undefined {
   return answer?.choice === choice.id ? WRONG : undefined;
 }
 
-export function Choices({ run, choices, layout, onChosen }: Props): ReactElement {
+export function Choices({ run, choices, layout, inert, onChosen }: Props): ReactElement {
   const styles = useStyles();
   const cards = choices.map((choice, index) => {
     const verdict = verdictOf(choice, run);
@@ -36,7 +38,7 @@ export function Choices({ run, choices, layout, onChosen }: Props): ReactElement
         key={choice.id}
         aria-label={verdict ? `${choice.text}: ${verdict.label}` : choice.text}
         tone={verdict?.tone}
-        disabled={!run.isSettled || run.answer !== undefined}
+        disabled={inert || !run.isSettled || run.answer !== undefined}
         onPress={() => run.choose(choice) && onChosen?.()}
         style={[styles.choice, layout === 'words' && styles.tile]}
       >

@@ -1,6 +1,7 @@
 import { seedOfStep, type Answer, type Choice, type Round } from '@stationsklar/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useSettled } from '../../lib/use-settled';
 import { useLearner } from '../learner/learner-context';
 import { itemAnswered } from '../records/changes';
 import { createRoundSession, type ActivityRef, type RoundSession, type RoundState } from './round-session';
@@ -12,6 +13,8 @@ export interface Run extends RoundState, Omit<RoundSession, 'state' | 'next'> {
   /** The answer to the step on screen, once it is given. */
   answer: Answer | undefined;
   seed: string;
+  /** True during the pause between two steps. Unlike `!isSettled`, it is false when the round opens. */
+  isBetweenSteps: boolean;
   /** Answers with a choice and keeps its item result. */
   choose(choice: Choice): boolean;
   next(): void;
@@ -26,11 +29,15 @@ export function useRun(activity: ActivityRef, initial: Round, skipped: readonly 
     return opened;
   });
   const current = useStore(state);
+  // The first step appears under the button that opened the round.
+  const isMountSettled = useSettled();
   const { round, step } = current;
   const answer = round.answers[step];
   return {
     ...current,
     ...session,
+    isSettled: isMountSettled && current.isSettled,
+    isBetweenSteps: !current.isSettled,
     answer,
     itemId: round.finishedAt && !answer ? undefined : round.itemIds[step],
     seed: seedOfStep(round, step),

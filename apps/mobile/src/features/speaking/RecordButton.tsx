@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSettled } from '../../lib/use-settled';
 import { radius, space, themedStyles } from '../../theme';
 
 export function RecordButton({
@@ -15,8 +16,17 @@ export function RecordButton({
   onPress: () => void;
 }): ReactElement {
   const styles = useStyles();
+  const [pressCount, setPressCount] = useState(0);
+  // The button toggles, so the second tap of a double tap would undo the first.
+  const isSettled = useSettled(pressCount);
+
+  function handlePress(): void {
+    setPressCount(pressCount + 1);
+    onPress();
+  }
+
   return (
-    <Touchable onPress={onPress} style={styles.target}>
+    <Touchable disabled={!isSettled} onPress={handlePress} style={styles.target}>
       <View style={[styles.disc, isLive && styles.live]}>
         <Icon name={isLive ? 'stop' : 'mic'} ink="onSolid" size={34} />
       </View>
