@@ -25,7 +25,7 @@ const OUTCOMES: Partial<Record<string, NoticeProps>> = {
 };
 
 export function StoreOffer({ purchases }: { purchases: Purchases }): ReactElement {
-  const products = useQuery({ queryKey: ['products'], queryFn: purchases.products });
+  const products = useQuery({ queryKey: ['products'], queryFn: purchases.getProducts });
   const [pickedId, setPickedId] = useState<string>();
   const order = useMutation({
     mutationFn: (wish: Product | 'restore'): Promise<string> =>

@@ -19,7 +19,7 @@ const PERMANENT_ERROR_CODES: FailureCode[] = ['invalid_receipt', 'receipt_used']
 
 /** Carries purchases from the store to the server, which alone grants access. */
 export interface Purchases {
-  products(): Promise<Product[]>;
+  getProducts(): Promise<Product[]>;
   /** `undelivered` means paid, with the receipt kept until the server can be reached. */
   buy(productId: string): Promise<PurchaseOutcome['status'] | 'undelivered'>;
   restore(): Promise<void>;
@@ -92,7 +92,7 @@ export function createPurchases({
   }
 
   return {
-    products: () => billing.getProducts(),
+    getProducts: () => billing.getProducts(),
     buy: (productId) => runExclusive(buyProduct, productId),
     restore: () =>
       runExclusive(async () => {

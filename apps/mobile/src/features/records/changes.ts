@@ -17,19 +17,30 @@ import type { Records } from './records-state';
 
 export function itemAnswered(store: RecordStore, itemId: string, choice: Choice, today: Day): Change {
   const previous = store.state.getState().itemResults[itemId];
-  const record = { itemId, ...afterChoice(previous, choice, today), updatedAt: store.stampAfter(previous) };
+  const record = {
+    itemId,
+    ...afterChoice(previous, choice, today),
+    updatedAt: store.getNextTimestamp(previous),
+  };
   return { collection: 'itemResults', record };
 }
 
 export function cardRated(store: RecordStore, cardId: string, rating: Rating, today: Day): Change {
   const previous = store.state.getState().cardStates[cardId];
-  const record = { cardId, ...reschedule(previous, rating, today), updatedAt: store.stampAfter(previous) };
+  const record = {
+    cardId,
+    ...reschedule(previous, rating, today),
+    updatedAt: store.getNextTimestamp(previous),
+  };
   return { collection: 'cardStates', record };
 }
 
 export function activityMoved(store: RecordStore, progress: Omit<ActivityProgress, 'updatedAt'>): Change {
   const previous = store.state.getState().activityProgress[progress.activityId];
-  return { collection: 'activityProgress', record: { ...progress, updatedAt: store.stampAfter(previous) } };
+  return {
+    collection: 'activityProgress',
+    record: { ...progress, updatedAt: store.getNextTimestamp(previous) },
+  };
 }
 
 export function roundCounted(store: RecordStore, day: Day): Change {
@@ -48,6 +59,6 @@ export function preferencesEdited(store: RecordStore, edit: Partial<Preferences>
   const previous = preferencesOf(store.state.getState());
   return {
     collection: 'profile',
-    record: { ...previous, ...edit, onboarded: true, updatedAt: store.stampAfter(previous) },
+    record: { ...previous, ...edit, onboarded: true, updatedAt: store.getNextTimestamp(previous) },
   };
 }

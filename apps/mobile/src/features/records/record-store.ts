@@ -15,8 +15,8 @@ export interface RecordStore {
   state: StoreApi<RecordsState>;
   /** True while the latest changes are in memory only. */
   saveFailed: StoreApi<boolean>;
-  /** The stamp for a record's next version, on the server's clock. */
-  stampAfter(previous: { updatedAt: Instant } | undefined): Instant;
+  /** The `updatedAt` for the version after `previous`, on the server's clock. */
+  getNextTimestamp(previous: { updatedAt: Instant } | undefined): Instant;
   /** Applies the learner's changes at once, queues them for the server and saves both in one write. */
   commit(changes: readonly Change[]): void;
   /** Dequeues `sent`, merges `received` and derives the clock offset from `serverTime`. */
@@ -67,7 +67,7 @@ export async function openRecordStore(data: AccountData, now: () => Date): Promi
     state,
     saveFailed,
     save: enqueueWrite,
-    stampAfter: (previous) =>
+    getNextTimestamp: (previous) =>
       nextStamp(new Date(now().getTime() + state.getState().clockOffsetMs), previous?.updatedAt),
     commit(changes) {
       applyChanges(changes, { queue: [...new Set([...state.getState().queue, ...changes.map(addressOf)])] });
