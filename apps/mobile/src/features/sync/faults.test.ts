@@ -8,7 +8,8 @@ const seeds = times(Number(process.env.SYNC_RUNS ?? 50), (index) => index + 1);
 const server = await startServer();
 
 test('the scenario injects every kind of fault', async () => {
-  const { injectedFaults } = await runFaultScenario(server, 1);
+  // A clock jump needs a recent sync. Seed 7 schedules one directly after the sign-in.
+  const { injectedFaults } = await runFaultScenario(server, 7);
   expect([...injectedFaults].sort()).toEqual([
     'answerDuringSync',
     'delayRequest',
