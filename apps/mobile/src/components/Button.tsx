@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { radius, raised, space, themedStyles, TOUCH_TARGET, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -56,7 +56,7 @@ export function Button({
   );
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -73,11 +73,12 @@ export function IconButton({
       <Icon name={icon} size={26} />
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

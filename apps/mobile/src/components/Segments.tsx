@@ -18,10 +18,13 @@ interface Props<T> {
   onChange: (value: T) => void;
 }
 
+/** The combined width of all segments, at normal text size, below which they wrap. */
+const MIN_ROW_WIDTH = 210;
+
 export function Segments<T>({ label, options, value, onChange }: Props<T>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
-      <Columns minWidth={70}>
+      <Columns minWidth={MIN_ROW_WIDTH / options.length}>
         {options.map((option) => {
           const isPicked = option.value === value;
           return (
