@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useColors, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ export interface ChipProps {
   picture?: PictureName;
 }
 
-export function Chip({ label, tone, icon, picture }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({ label, tone, icon, picture }: ChipProps): ReactElement {
   return (
     <View style={[styles.chip, { backgroundColor: useColors()[tone].tint }]}>
       {icon && <Icon name={icon} ink={tone} size={16} />}
@@ -23,7 +23,7 @@ export function Chip({ label, tone, icon, picture }: ChipProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 export function ChipButton({
   onPress,

@@ -37,7 +37,12 @@ interface TileProps {
   round?: boolean;
 }
 
-export function PictureTile({ name, tone, size = 52, round }: TileProps): ReactElement {
+export const PictureTile = memo(function PictureTile({
+  name,
+  tone,
+  size = 52,
+  round,
+}: TileProps): ReactElement {
   const backgroundColor = useColors()[tone].tile;
   return (
     <View
@@ -49,6 +54,6 @@ export function PictureTile({ name, tone, size = 52, round }: TileProps): ReactE
       <Picture name={name} size={Math.round(size * 0.68)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

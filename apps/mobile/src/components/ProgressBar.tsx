@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { motionMs, radius, useColors, type Tone } from '../theme';
@@ -12,7 +12,11 @@ interface Props {
   tone?: Tone;
 }
 
-export function ProgressBar({ fraction, label, tone = 'brand' }: Props): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+  fraction,
+  label,
+  tone = 'brand',
+}: Props): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   return (
@@ -34,7 +38,7 @@ export function ProgressBar({ fraction, label, tone = 'brand' }: Props): ReactEl
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { height: 12, width: '100%', flexShrink: 1, borderRadius: radius.round, overflow: 'hidden' },

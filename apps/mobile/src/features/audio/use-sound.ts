@@ -62,6 +62,7 @@ export function useClip(audioKey: string | null, autoplay: Autoplay = 'never'): 
       return end;
     });
 
+  // React 19.2 never updates an effect event in a `memo` component, so a caller of this hook must not be one.
   const onArrival = useEffectEvent(() => {
     if (wasTappedEarly || autoplay === 'always' || (autoplay === 'preferred' && preferences().autoplay))
       void playCopy();

@@ -1,5 +1,5 @@
 import type { Dialogue } from '@stationsklar/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
@@ -97,7 +97,11 @@ interface LearnerProps {
   mark?: string | null;
 }
 
-export function LearnerBubble({ text, verdict, mark = null }: LearnerProps): ReactElement {
+export const LearnerBubble = memo(function LearnerBubble({
+  text,
+  verdict,
+  mark = null,
+}: LearnerProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useColors()[verdict?.tone ?? 'neutral'].tint;
   return (
@@ -115,7 +119,7 @@ export function LearnerBubble({ text, verdict, mark = null }: LearnerProps): Rea
       </MarkedText>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bubble: { paddingVertical: 10, paddingHorizontal: space.md, borderRadius: 18 },

@@ -1,49 +1,35 @@
-import { termWithArticle, type Flashcard } from '@stationsklar/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { Flashcard } from '@stationsklar/core';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Footer, Scroller } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { motionMs } from '../../theme';
 import { QuestionTitle } from '../rounds/QuestionTitle';
 import type { Run } from '../rounds/use-run';
-import { CardFront } from './CardFront';
-import { CardMeaning } from './CardMeaning';
-import { TurningCard } from './TurningCard';
+import { CardFaces } from './CardFaces';
 import { RatingButtons } from './RatingButtons';
 
 export function CardQuestion({ card, run }: { card: Flashcard; run: Run }): ReactElement {
-  const [flips, setFlips] = useState(0);
-  const [settledFlips, setSettledFlips] = useState(0);
-  const showsBack = flips % 2 === 1;
+  const [flipCount, setFlipCount] = useState(0);
+  const [settledFlipCount, setSettledFlipCount] = useState(0);
 
-  // Until the card has half turned, a second tap does not turn it back.
+  // A second tap during the first half of the rotation sets the same count, so it has no effect.
   useEffect(() => {
-    const timer = setTimeout(() => setSettledFlips(flips), motionMs.flip / 2);
+    const timer = setTimeout(() => setSettledFlipCount(flipCount), motionMs.flip / 2);
     return () => clearTimeout(timer);
-  }, [flips]);
-  const flip = (): void => setFlips(settledFlips + 1);
-
-  const front = <CardFront card={card} inert={showsBack} />;
-  const back = flips > 0 && (
-    <>
-      <Text variant="heading" ink="blue">
-        {termWithArticle(card)}
-      </Text>
-      <CardMeaning card={card} inert={!showsBack} />
-    </>
-  );
+  }, [flipCount]);
+  const flipCard = useCallback(() => setFlipCount(settledFlipCount + 1), [settledFlipCount]);
 
   return (
     <>
       <Scroller>
-        <QuestionTitle run={run} title={flips > 0 ? 'Haben Sie es gewusst?' : 'Was bedeutet das?'} />
-        <TurningCard showsBack={showsBack} onFlip={flip} front={front} back={back} />
+        <QuestionTitle run={run} title={flipCount > 0 ? 'Haben Sie es gewusst?' : 'Was bedeutet das?'} />
+        <CardFaces card={card} flipCount={flipCount} onFlip={flipCard} />
       </Scroller>
       <Footer>
-        {flips > 0 ? (
-          <RatingButtons cardId={card.id} run={run} />
+        {flipCount > 0 ? (
+          <RatingButtons cardId={card.id} submitAnswer={run.submit} onRated={run.next} />
         ) : (
-          <Button label="Umdrehen" icon="sync" inert={!run.isSettled} onPress={flip} />
+          <Button label="Umdrehen" icon="sync" inert={!run.isSettled} onPress={flipCard} />
         )}
       </Footer>
     </>

@@ -1,6 +1,6 @@
 import { RATINGS, reschedule, type Rating } from '@stationsklar/core';
 import { selectionAsync } from 'expo-haptics';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableCard } from '../../components/Card';
 import { Columns } from '../../components/Columns';
@@ -20,18 +20,28 @@ export const RATING_LOOKS: Record<Rating, { label: string; icon: IconName; tone:
   good: { label: 'Gut', icon: 'checkmark-circle', tone: 'brand' },
 };
 
-export function RatingButtons({ cardId, run }: { cardId: string; run: Run }): ReactElement {
+interface Props {
+  cardId: string;
+  submitAnswer: Run['submit'];
+  onRated: () => void;
+}
+
+export const RatingButtons = memo(function RatingButtons({
+  cardId,
+  submitAnswer,
+  onRated,
+}: Props): ReactElement {
   const { records } = useLearner();
   const today = useToday();
   // The ratings appear where "Umdrehen" stood.
   const isSettled = useSettled();
   const [schedule] = useState(() => records.state.getState().cardStates[cardId]);
 
-  function rate(rating: Rating): void {
+  function rateCard(rating: Rating): void {
     const answer = { choice: rating, right: rating !== 'again' };
-    if (!run.submit(answer, (id, day) => cardRated(records, id, rating, day))) return;
+    if (!submitAnswer(answer, (id, day) => cardRated(records, id, rating, day))) return;
     void selectionAsync();
-    run.next();
+    onRated();
   }
 
   return (
@@ -43,7 +53,7 @@ export function RatingButtons({ cardId, run }: { cardId: string; run: Run }): Re
             key={rating}
             tone={tone}
             disabled={!isSettled}
-            onPress={() => rate(rating)}
+            onPress={() => rateCard(rating)}
             style={styles.button}
           >
             <Text variant="strong" ink={tone}>
@@ -57,7 +67,7 @@ export function RatingButtons({ cardId, run }: { cardId: string; run: Run }): Re
       })}
     </Columns>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.xs },

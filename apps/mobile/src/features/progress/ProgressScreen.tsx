@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ResultSummary } from '@stationsklar/core';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FadeUp } from '../../components/FadeUp';
@@ -18,20 +19,20 @@ import { useAllRecords } from '../records/use-records';
 import { CourseCards } from './CourseCards';
 import { ResultRow } from './ResultRow';
 import { SimulationsCard } from './SimulationsCard';
-import { standingOf } from './standing';
+import { standingOf, type CourseStanding } from './standing';
 import { StreakCalendar } from './StreakCalendar';
 import { useStreak } from './use-streak';
 
 const ROWS_SHOWN = 3;
 
 export function ProgressScreen(): ReactElement {
-  const navigation = useNavigation();
   const course = useCourse();
   const records = useAllRecords();
   const results = useResults();
   const { current } = useStreak();
   const standing = standingOf(course, records);
-  const patterns = patternsOf(course, records).slice(0, ROWS_SHOWN);
+  // The details fade in after the summary, so the first frame does not wait for them.
+  const areDetailsMounted = useDeferredValue(true, false);
   return (
     <Screen header={<TabTitle title="Fortschritt" />}>
       <FadeUp>
@@ -48,52 +49,65 @@ export function ProgressScreen(): ReactElement {
         />
         <SimulationsCard results={results} />
       </FadeUp>
-      <FadeUp order={1}>
-        <StreakCalendar />
-        <Section title="Verlauf">
-          {results.length === 0 && (
-            <Card>
-              <Media
-                picture="graduation-cap"
-                tone="violet"
-                title="Noch nichts gespeichert"
-                detail="Hier öffnen Sie später jede Auswertung noch einmal."
-              />
-            </Card>
-          )}
-          {results.slice(0, ROWS_SHOWN).map((result) => (
-            <ResultRow key={result.id} result={result} />
-          ))}
-          {results.length > ROWS_SHOWN && (
-            <Button
-              kind="secondary"
-              label={`Alle ${results.length} Ergebnisse`}
-              onPress={() => navigation.navigate('History')}
-            />
-          )}
-          <Text variant="caption" ink="muted">
-            {DISCLAIMER}
-          </Text>
-        </Section>
-        <Section title="Ihre typischen Fehler">
-          {patterns.length === 0 && (
-            <Card>
-              <Media
-                picture="light-bulb"
-                tone="blue"
-                title="Noch kein Muster"
-                detail="Nach einigen Gesprächen sehen Sie hier, was Ihnen öfter passiert."
-              />
-            </Card>
-          )}
-          {patterns.map((pattern) => (
-            <PatternRow key={pattern.fault} pattern={pattern} />
-          ))}
-        </Section>
-        <Section title="Karten und Module">
-          <CourseCards standing={standing} />
-        </Section>
-      </FadeUp>
+      {areDetailsMounted && <ProgressDetails results={results} standing={standing} />}
     </Screen>
+  );
+}
+
+interface DetailsProps {
+  results: ResultSummary[];
+  standing: CourseStanding;
+}
+
+function ProgressDetails({ results, standing }: DetailsProps): ReactElement {
+  const navigation = useNavigation();
+  const patterns = patternsOf(useCourse(), useAllRecords()).slice(0, ROWS_SHOWN);
+  return (
+    <FadeUp order={1}>
+      <StreakCalendar />
+      <Section title="Verlauf">
+        {results.length === 0 && (
+          <Card>
+            <Media
+              picture="graduation-cap"
+              tone="violet"
+              title="Noch nichts gespeichert"
+              detail="Hier öffnen Sie später jede Auswertung noch einmal."
+            />
+          </Card>
+        )}
+        {results.slice(0, ROWS_SHOWN).map((result) => (
+          <ResultRow key={result.id} result={result} />
+        ))}
+        {results.length > ROWS_SHOWN && (
+          <Button
+            kind="secondary"
+            label={`Alle ${results.length} Ergebnisse`}
+            onPress={() => navigation.navigate('History')}
+          />
+        )}
+        <Text variant="caption" ink="muted">
+          {DISCLAIMER}
+        </Text>
+      </Section>
+      <Section title="Ihre typischen Fehler">
+        {patterns.length === 0 && (
+          <Card>
+            <Media
+              picture="light-bulb"
+              tone="blue"
+              title="Noch kein Muster"
+              detail="Nach einigen Gesprächen sehen Sie hier, was Ihnen öfter passiert."
+            />
+          </Card>
+        )}
+        {patterns.map((pattern) => (
+          <PatternRow key={pattern.fault} pattern={pattern} />
+        ))}
+      </Section>
+      <Section title="Karten und Module">
+        <CourseCards standing={standing} />
+      </Section>
+    </FadeUp>
   );
 }

@@ -26,7 +26,8 @@ export function useRun(activity: ActivityRef, initial: Round, skipped: readonly 
   const [{ state, ...session }] = useState(() => {
     const opened = createRoundSession(records, activity, initial, () => new Date());
     if (skipped.length > 0) opened.dispatch({ type: 'itemsRemoved', itemIds: skipped });
-    return opened;
+    // Created once, so that memoised components can take `next` as a prop.
+    return { ...opened, next: () => void opened.next() };
   });
   const current = useStore(state);
   // The first step appears under the button that opened the round.
@@ -45,6 +46,5 @@ export function useRun(activity: ActivityRef, initial: Round, skipped: readonly 
       session.submit({ choice: choice.id, right: choice.right }, (itemId, today) =>
         itemAnswered(records, itemId, choice, today),
       ),
-    next: () => void session.next(),
   };
 }
