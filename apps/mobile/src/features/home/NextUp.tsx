@@ -14,7 +14,7 @@ import { EXERCISES, placeInRound } from '../course/labels';
 import { useOpenActivity, type Destination } from '../course/use-open-activity';
 import { useAllRecords } from '../records/use-records';
 import { courseIdOf } from '../speaking/shadowing-id';
-import { dailyPace, nextStep, roundToResume } from './next-step';
+import { dailyPace, getNextStep, roundToResume } from './next-step';
 
 const destinationOf = ({ activityId, activityType }: ActivityProgress): Destination => ({
   type: activityType,
@@ -52,7 +52,7 @@ export function NextUp(): ReactElement {
     );
   }
 
-  const step = nextStep(course, records, today);
+  const step = getNextStep(course, records, today);
   const pace = dailyPace(course, records, today);
   return (
     <Card>

@@ -13,7 +13,7 @@ import {
   recordsOf,
   TODAY,
 } from '../../../test/sample-progress';
-import { dailyPace, nextStep, roundToResume } from './next-step';
+import { dailyPace, getNextStep, roundToResume } from './next-step';
 
 function withCards(count) {
   const deck = { ...FREE.activities.get('free.flashcards'), itemIds: idsOf(count) };
@@ -54,6 +54,13 @@ test.each([
   ['10 due cards', withCards(10), dueCards(10), 'mixed:flashcards', '10 Karten sind'],
   ['an exam in 15 days', PREMIUM, [examOn('2027-01-22')], 'free.talk', 'Damit beginnt'],
   ['an exam in 14 days', PREMIUM, [examOn('2027-01-21')], 'case.exam1', 'Ihre Prüfung ist bald'],
+  [
+    'a near exam after a simulation today',
+    PREMIUM,
+    [examOn('2027-01-21'), openRound('case.exam1', [], { completed: true })],
+    'free.talk',
+    'Damit beginnt',
+  ],
   ['a near exam without premium', FREE, [examOn('2027-01-21')], 'free.talk', 'Damit beginnt'],
   ['an exam that is over', PREMIUM, [examOn('2027-01-06')], 'free.talk', 'Damit beginnt'],
   [
@@ -79,7 +86,7 @@ test.each([
   ],
   ['nothing left', FREE, allDone('free'), 'mixed:collocations', 'Alles erledigt'],
 ])('the proposal for %s', (_case, course, changes, id, reason) => {
-  expect(nextStep(course, recordsOf(changes), TODAY)).toMatchObject({
+  expect(getNextStep(course, recordsOf(changes), TODAY)).toMatchObject({
     id,
     reason: expect.stringContaining(reason),
   });

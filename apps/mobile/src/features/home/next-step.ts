@@ -1,4 +1,5 @@
 import {
+  dayOf,
   daysBetween,
   descending,
   DRILL_ROUND_SIZE,
@@ -34,36 +35,47 @@ export interface NextStep extends Destination {
   reason: string;
 }
 
-/** Repeating comes before new material once enough has piled up, and simulations once the exam is near. */
-export function nextStep(course: Course, records: Records, today: Day): NextStep {
+function createMixedStep(type: 'mistakes' | 'flashcards' | 'collocations', reason: string): NextStep {
+  return { type, id: mixedActivityId(type), reason };
+}
+
+function hasSimulationOn(day: Day, course: Course, { activityProgress }: Records): boolean {
+  return course.exams.some(({ id }) => {
+    const progress = activityProgress[id];
+    return progress !== undefined && dayOf(new Date(progress.updatedAt)) === day;
+  });
+}
+
+/**
+ * Reviews take priority over new material once enough items are due. Within `EXAM_IS_NEAR_DAYS` of the exam,
+ * one simulation a day does too; more would keep cards and modules from ever being proposed.
+ */
+export function getNextStep(course: Course, records: Records, today: Day): NextStep {
   const mistakeCount = mistakesOf(course, records, today).due.length;
   const cardCount = dueCardCount(course, records, today);
   const { examDate } = preferencesOf(records);
   const isExamNear =
     examDate !== null && examDate >= today && daysBetween(today, examDate) <= EXAM_IS_NEAR_DAYS;
-  const exam = course.exams.find((candidate) => course.hasPremium && !isDone(candidate, records));
-
-  const mixed = (type: 'mistakes' | 'flashcards' | 'collocations', reason: string): NextStep => ({
-    type,
-    id: mixedActivityId(type),
-    reason,
-  });
-  const mistakes = mixed(
+  const nextExam = course.exams.find((exam) => course.hasPremium && !isDone(exam, records));
+  const mistakesStep = createMixedStep(
     'mistakes',
     `${counted(mistakeCount, 'Fehler wartet', 'Fehler warten')} auf einen neuen Versuch.`,
   );
-  const cards = mixed('flashcards', `${counted(cardCount, 'Karte ist', 'Karten sind')} heute fällig.`);
+  const cardsStep = createMixedStep(
+    'flashcards',
+    `${counted(cardCount, 'Karte ist', 'Karten sind')} heute fällig.`,
+  );
 
-  if (mistakeCount >= MISTAKES_WORTH_A_ROUND) return mistakes;
-  if (exam && isExamNear) return { ...exam, reason: 'Ihre Prüfung ist bald. Üben Sie jetzt mit der Uhr.' };
-  if (cardCount >= DRILL_ROUND_SIZE) return cards;
+  if (mistakeCount >= MISTAKES_WORTH_A_ROUND) return mistakesStep;
+  if (nextExam && isExamNear && !hasSimulationOn(today, course, records))
+    return { ...nextExam, reason: 'Ihre Prüfung ist bald. Üben Sie jetzt mit der Uhr.' };
+  if (cardCount >= DRILL_ROUND_SIZE) return cardsStep;
   const lesson = nextLesson(course, records);
   if (lesson) return lesson;
-  if (exam) return { ...exam, reason: 'Die Module sind geschafft. Dieser Fall fehlt Ihnen noch.' };
-  if (mistakeCount > 0) return mistakes;
-  return cardCount > 0
-    ? cards
-    : mixed('collocations', 'Alles erledigt. Eine gemischte Runde hält Ihr Wissen frisch.');
+  if (nextExam) return { ...nextExam, reason: 'Die Module sind geschafft. Dieser Fall fehlt Ihnen noch.' };
+  if (mistakeCount > 0) return mistakesStep;
+  if (cardCount > 0) return cardsStep;
+  return createMixedStep('collocations', 'Alles erledigt. Eine gemischte Runde hält Ihr Wissen frisch.');
 }
 
 /** Stays in a module that is begun, and takes turns between its kinds of exercise. */
