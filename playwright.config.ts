@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-// Set once and inherited by the workers, so that runs side by side keep their results apart.
+// Workers inherit this value, so concurrent runs use separate output directories.
 process.env.E2E_RUN ??= String(process.pid);
 
 export default defineConfig({
