@@ -4,11 +4,21 @@ import {
   CodeGenerator,
   withAndroidManifest,
   withAppDelegate,
+  withInfoPlist,
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:4000';
+
+/** Mods run only when a native project is generated, so `expo export` and Jest still work without API_URL. */
+const withHttpsRequired: ConfigPlugin<string> = (config, apiUrl) => {
+  function requireHttps<T>(mod: T): T {
+    if (!apiUrl.startsWith('https://')) throw new Error(`API_URL must be an https URL, but is "${apiUrl}".`);
+    return mod;
+  }
+  return withInfoPlist(withAndroidManifest(config, requireHttps), requireHttps);
+};
 
 /** The UI is German only, so a right-to-left system locale must not mirror the layout. */
 const withRtlDisabled: ConfigPlugin = (config) =>
@@ -43,6 +53,7 @@ const withDocumentsExcludedFromBackup: ConfigPlugin = (config) =>
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
   const apiUrl = (process.env.API_URL || DEFAULT_API_URL).replace(/\/$/, '');
   return withPlugins({ ...(config as ExpoConfig), extra: { apiUrl } }, [
+    [withHttpsRequired, apiUrl],
     withRtlDisabled,
     withDocumentsExcludedFromBackup,
   ]);

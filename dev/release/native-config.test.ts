@@ -2,17 +2,26 @@ import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 
-// Introspection applies the config plugins to Expo's native templates without writing a project.
-const configJson = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-  cwd: join(import.meta.dirname, '../../apps/mobile'),
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', API_URL: 'https://api.example.org/' },
-  encoding: 'utf8',
-});
-const config = JSON.parse(configJson);
+/** Applies the config plugins to Expo's native templates without writing a project. */
+function introspectConfig(apiUrl) {
+  const configJson = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    cwd: join(import.meta.dirname, '../../apps/mobile'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', API_URL: apiUrl },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+  return JSON.parse(configJson);
+}
+
+const config = introspectConfig('https://api.example.org/');
 const { android, ios } = config._internal.modResults;
 
 test('passes API_URL to the app without a trailing slash', () => {
   expect(config.extra.apiUrl).toBe('https://api.example.org');
+});
+
+test.each(['', 'http://api.example.org'])('generates no native project with API_URL "%s"', (apiUrl) => {
+  expect(() => introspectConfig(apiUrl)).toThrow('API_URL must be an https URL');
 });
 
 describe('Info.plist', () => {
