@@ -5,8 +5,11 @@ import { expect, test } from './support/fixtures';
 
 const [{ turns: simulationTurns }] = shortCase.parts;
 
-/** Taps the position of `target` twice. The page clock is paused, so the interval is 150 ms on any machine. */
-async function doubleTap(target: Locator) {
+/**
+ * Taps the position of `target` twice. The page clock is paused, so the interval is 150 ms on any machine.
+ * If the first tap replaces `target` asynchronously, the second tap waits for `replacement`.
+ */
+async function doubleTap(target: Locator, replacement?: Locator) {
   const page = target.page();
   await target.click({ trial: true });
   // `pauseAt` only accepts a time in the future.
@@ -14,6 +17,7 @@ async function doubleTap(target: Locator) {
   const { x, y, width, height } = await target.boundingBox();
   const tapTarget = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
   await tapTarget();
+  await replacement?.waitFor();
   await page.clock.runFor(150);
   await tapTarget();
   await page.clock.resume();
@@ -55,25 +59,18 @@ test.describe('a double tap in a simulation', () => {
     await expectUnanswered(app, simulationTurns[1]);
   });
 
-  test('on "Jetzt sprechen" does not end the spoken answer', async ({
-    app,
-    microphone,
-    signInNewAccount,
-  }) => {
-    // Without a recorder to start, the button has always toggled before the second tap.
-    await microphone.denyPermission();
+  test('on "Jetzt sprechen" does not end the spoken answer', async ({ app, signInNewAccount }) => {
     await signInNewAccount({ premium: true });
     await app.startSimulation(shortCase, 'Erst sprechen');
-    await doubleTap(app.getButton('Jetzt sprechen'));
+    await doubleTap(app.getButton('Jetzt sprechen'), app.getButton('Fertig gesprochen'));
     await expect(app.getButton('Fertig gesprochen')).toBeEnabled();
   });
 
-  test('on "Fertig gesprochen" does not select a reply', async ({ app, microphone, signInNewAccount }) => {
-    await microphone.denyPermission();
+  test('on "Fertig gesprochen" does not select a reply', async ({ app, signInNewAccount }) => {
     await signInNewAccount({ premium: true });
     await app.startSimulation(shortCase, 'Erst sprechen');
     await app.tapButton('Jetzt sprechen');
-    await doubleTap(app.getButton('Fertig gesprochen'));
+    await doubleTap(app.getButton('Fertig gesprochen'), app.getChoices().last());
     await expectUnanswered(app, simulationTurns[0]);
   });
 });

@@ -15,6 +15,23 @@ interface Fixtures {
   signInNewAccount: Server['createAccount'];
 }
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context would preload these address bar popups, at about 1 s of CPU time per test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the entries that affect contexts, navigation and input.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'PaintHolding',
+];
+
+function createLaunchOptions(apiUrl: string) {
+  const { executablePath, args } = chromiumOptions(apiUrl);
+  return { executablePath, args: [...args, `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`] };
+}
+
 export const test = base.extend<Fixtures, { server: Server }>({
   server: [
     // Playwright parses this destructuring pattern to find the fixture's dependencies.
@@ -26,7 +43,7 @@ export const test = base.extend<Fixtures, { server: Server }>({
     },
     { scope: 'worker', timeout: 180_000 },
   ],
-  launchOptions: [({ server }, provide) => provide(chromiumOptions(server.apiUrl)), { scope: 'worker' }],
+  launchOptions: [({ server }, provide) => provide(createLaunchOptions(server.apiUrl)), { scope: 'worker' }],
   baseURL: process.env.PREVIEW_URL,
 
   phone: [
