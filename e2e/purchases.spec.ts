@@ -56,9 +56,12 @@ test.describe('a purchase', () => {
     await expectNoAccess(app);
   });
 
-  test('that is cancelled shows no error and grants no access', async ({ app, phone }) => {
+  test('that is cancelled shows no error and grants no access', async ({ app, page, phone }) => {
     await phone.setDevSwitch(SWITCHES.store, 'cancel');
+    // A purchase starts with this request and has ended when the button is enabled again.
+    const entitlementsResponse = page.waitForResponse('**/entitlements');
     await app.tapButton(BUY_BUTTON);
+    await entitlementsResponse;
     await expect(app.getButton(BUY_BUTTON)).toBeEnabled();
     await expect(app.getByRole('alert')).toHaveCount(0);
     await expectNoAccess(app);

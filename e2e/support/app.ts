@@ -10,6 +10,15 @@ function normalizeText(text: string) {
   return text.replaceAll('\u00AD', '').replace(/\s+/g, ' ').trim();
 }
 
+/** Polls every 50 ms: `click` alone backs off to 500 ms, which doubles the wait for a double-tap guard. */
+async function tapWhenEnabled(target: Locator) {
+  const enabledTarget = target.and(target.page().locator(':enabled'));
+  await expect
+    .poll(() => enabledTarget.count(), { message: `match count of ${enabledTarget}`, intervals: [50] })
+    .toBe(1);
+  await target.click();
+}
+
 /** Locates elements inside `root` by accessibility role and exact German label. */
 class View {
   constructor(readonly root: Locator) {}
@@ -26,7 +35,7 @@ class View {
   getRow = (line: Name) =>
     this.getByRole('button').filter({ has: this.root.page().getByText(line, { exact: true }) });
   getSwitch = (title: string) => this.getByRole('switch').filter({ hasText: title });
-  tapButton = (name: Name) => this.getButton(name).click();
+  tapButton = (name: Name) => tapWhenEnabled(this.getButton(name));
 
   /** Fills the fields that `values` maps by label, then taps `buttonName`. */
   async submitForm(values: Record<string, string>, buttonName: string) {
@@ -52,7 +61,7 @@ export class App extends View {
 
   /** Taps the rows that contain `lines`, in order. */
   async tapRows(...lines: Name[]) {
-    for (const line of lines) await this.getRow(line).click();
+    for (const line of lines) await tapWhenEnabled(this.getRow(line));
   }
 
   submitLogin = ({ email, password }: LoginRequest) =>
