@@ -12,6 +12,8 @@ export const syncHeads = pgTable('sync_heads', {
   previousPosition: bigint({ mode: 'number' }).notNull().default(0),
   /** The streak as it stood on the last active day; null from when a day is added until it is next read. */
   streak: json().$type<Streak>(),
+  /** Counts towards `ACCOUNT_QUOTA_BYTES`. It rises when a record is added or grows, and never falls. */
+  usedBytes: bigint({ mode: 'number' }).notNull().default(0),
 });
 
 export const syncRecords = pgTable(
