@@ -1,6 +1,8 @@
 import {
+  addDays,
   clampedToServerTime,
   COLLECTIONS,
+  daySchema,
   keyOf,
   MAX_SYNC_RECORDS,
   supersedes,
@@ -15,6 +17,27 @@ import { describeIssues } from '../../http/parse-body';
 
 const uncheckedList = z.array(z.unknown()).default([]);
 
+/** Expands a streak without `days` into the consecutive active days that end on `lastActiveDate`. */
+const streakSummarySchema = z
+  .object({
+    days: z.never().optional(),
+    current: z.int().min(0).max(MAX_SYNC_RECORDS),
+    lastActiveDate: daySchema.nullable(),
+  })
+  .transform(({ current, lastActiveDate }) => {
+    if (lastActiveDate === null) return { days: {} };
+    // `lastActiveDate` was an active day even if `current` has since fallen to 0.
+    const activeDays = Array.from({ length: Math.max(current, 1) }, (_, index) =>
+      addDays(lastActiveDate, -index),
+    );
+    return { days: Object.fromEntries(activeDays.map((day) => [day, 1])) };
+  });
+
+const streakSchema = z.union(
+  [z.object({ days: z.record(z.string(), z.unknown()) }), streakSummarySchema],
+  'must be {days} or {current, lastActiveDate}',
+);
+
 /** Checks only the frame of the request, so that a bad record can be rejected alone. */
 export const syncFrameSchema = z.object({
   cursor: z
@@ -25,7 +48,7 @@ export const syncFrameSchema = z.object({
   activityProgress: uncheckedList,
   itemResults: uncheckedList,
   simulationResults: uncheckedList,
-  streak: z.object({ days: z.record(z.string(), z.unknown()) }).default({ days: {} }),
+  streak: streakSchema.default({ days: {} }),
   profile: z.unknown().default(null),
 });
 export type SyncFrame = z.infer<typeof syncFrameSchema>;
@@ -47,7 +70,7 @@ export function readBatch(frame: SyncFrame, now: Date): Batch {
   const latest = new Map<string, Change>();
   const rejected: Batch['rejected'] = [];
   for (const candidate of unchecked) {
-    const change = check(candidate);
+    const change = validateChange(candidate, now);
     if ('message' in change) {
       rejected.push({
         collection: candidate.collection,
@@ -63,8 +86,14 @@ export function readBatch(frame: SyncFrame, now: Date): Batch {
   return { changes: [...latest.values()].map((change) => clampedToServerTime(change, now)), rejected };
 }
 
-function check({ collection, record }: Change): Change | { message: string } {
-  const parsed = COLLECTIONS[collection].schema.safeParse(record);
+/** The schemas of the collections that have no `updatedAt` strip it again. */
+function addMissingTimestamp(record: unknown, now: Date): unknown {
+  if (typeof record !== 'object' || record === null || 'updatedAt' in record) return record;
+  return { ...record, updatedAt: now.toISOString() };
+}
+
+function validateChange({ collection, record }: Change, now: Date): Change | { message: string } {
+  const parsed = COLLECTIONS[collection].schema.safeParse(addMissingTimestamp(record, now));
   if (!parsed.success) return { message: describeIssues(parsed.error) };
   if (UNSTORABLE_ESCAPE.test(JSON.stringify(parsed.data))) {
     return { message: 'A text holds a NUL character or half a surrogate pair.' };
