@@ -2,24 +2,34 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const proxyAddressSchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
+  .refine((address) => !address.endsWith('/0'), 'must not hold a subnet with prefix length 0');
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
+const ENCODING_HINT = 'with user and password percent-encoded';
+
+function isPostgresUrl(url: string): boolean {
+  // Unlike `URL`, pg accepts a user without a host, for Unix sockets.
+  return /^postgres(ql)?:\/\/\S+$/.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
 
 const SETTINGS = z.object({
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\/\S+$/, 'must look like postgres://user:password@host:5432/database'),
+    .refine(isPostgresUrl, `must look like postgres://user:password@host:5432/database, ${ENCODING_HINT}`),
   JWT_SECRET: z.string().min(32, 'must have 32 characters or more'),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
-    error: 'must look like smtps://user:password@host:465',
+    error: `must look like smtps://user:password@host:465, ${ENCODING_HINT}`,
   }),
   MAIL_FROM: z
     .string()
     .regex(/^([^<>\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/, 'must be an address, or Name <address>'),
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE).default(4000),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .union([z.ipv4(), z.ipv6(), z.literal('localhost')], 'must be an IP address or localhost')
+    .default('127.0.0.1'),
   MEDIA_DIR: z
     .string()
     .default('media')

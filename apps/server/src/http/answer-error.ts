@@ -2,7 +2,7 @@ import { ERROR_STATUS, MAX_BODY_BYTES } from '@stationsklar/core';
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import { isDatabaseOutage, isForeignKeyViolation } from '../db/errors';
-import { Refusal } from '../failures';
+import { Refusal, rootCause } from '../failures';
 
 /** How Express, its body parser and its file sender report a faulty request. */
 const faultyRequestSchema = z.object({
@@ -30,7 +30,9 @@ export const answerError: ErrorRequestHandler = (error: unknown, _request, respo
   if (response.headersSent) return next(error);
   const { code, message, details } = asRefusal(error);
   const status = ERROR_STATUS[code];
-  if (status >= 500) response.locals.failure = error;
+  // An imported clip without its file is the operator's to fix: MEDIA_DIR is wrong or incomplete.
+  const isFileMissing = rootCause(error).code === 'ENOENT';
+  if (status >= 500 || isFileMissing) response.locals.failure = error;
   if (details.retryAfterSec) response.set('Retry-After', String(details.retryAfterSec));
   // A clip that failed late has set its own type and lifetime.
   response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: { code, message } });

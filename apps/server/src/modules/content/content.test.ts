@@ -73,6 +73,13 @@ describe('reading', () => {
     expect(answer.text).not.toContain(mediaDir);
     expect(answer.headers.get('Cache-Control')).toBe('no-store');
   });
+
+  test('a missing clip file is logged as a failure', async () => {
+    await rm(mediaDir, { recursive: true, force: true });
+    const { headers } = await free.call(`GET /media/${SHARED_CLIP}`);
+    const findLogEntry = () => api.logLines.map((line) => JSON.parse(line)).find(({ reqId }) => reqId === headers.get('X-Request-Id'));
+    await expect.poll(findLogEntry).toMatchObject({ msg: 'request failed', failure: { code: 'ENOENT' } });
+  });
 });
 
 describe('locks', () => {
