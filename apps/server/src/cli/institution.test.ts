@@ -58,3 +58,11 @@ test('the seats cannot fall below the members', async () => {
   await expect(updateInstitution(api.db, id, { seats: 1 })).rejects.toThrow('2 seats are taken');
   expect((await getInstitution(api.db, id)).seats).toBe(5);
 });
+
+test.each([
+  ['Haus am See', 'Haus  am See '],
+  ['Klinikum Nord', 'Klinikum\u00A0Nord'],
+])('the name %j is found when typed as %j', async (name, typedName) => {
+  const { id } = await api.institution({ name });
+  expect(await getInstitution(api.db, typedName)).toMatchObject({ id });
+});

@@ -5,6 +5,7 @@ import {
   createInstitution,
   getInstitution,
   listInstitutions,
+  normalizeName,
   randomCode,
   updateInstitution,
   type InstitutionUsage,
@@ -24,7 +25,7 @@ const MAX_SEATS = 1_000_000;
 const DAY_PROBLEMS = {
   unreadable: 'Write the day as 2027-12-31 or 31.12.2027.',
   ambiguous: 'Day and month could be swapped. Write the day as 2027-12-31.',
-  no_such_day: 'The calendar has no such day.',
+  no_such_day: 'The calendar has no such day. Write the day as 2027-12-31 or 31.12.2027.',
 };
 
 function parseDay(text: string): Day {
@@ -39,7 +40,7 @@ function parseSeats(text: string): number {
 }
 
 function parseName(text: string): string {
-  const name = text.normalize().replace(/\s+/g, ' ').trim();
+  const name = normalizeName(text);
   if (/^\P{Cc}{1,120}$/u.test(name)) return name;
   throw new InvalidArgumentError('A name has 1 to 120 printable characters.');
 }

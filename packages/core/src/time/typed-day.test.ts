@@ -36,6 +36,10 @@ test.each([
   ['6.3.', { problem: 'unreadable' }],
   ['6.3.202', { problem: 'unreadable' }],
   ['6 October 2027', { problem: 'unreadable' }],
+  ['27-12-31', { problem: 'unreadable' }],
+  ['27-12-2031', { day: '2031-12-27' }],
+  ['31.12.0027', { problem: 'unreadable' }],
+  ['0000-12-31', { problem: 'unreadable' }],
   ['morgen', { problem: 'unreadable' }],
 ])('%j gives %j', (text, read) => expect(readTypedDay(text)).toEqual(read));
 

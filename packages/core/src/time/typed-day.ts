@@ -8,6 +8,9 @@ const MARCH = /mrz|mae?r/;
 const YEAR_FIRST = /^(\d{4})[-./](\d{1,2})[-./](\d{1,2})$/;
 const DAY_FIRST = /^(\d{1,2})[-.,/ ]+(\d{1,2}|[a-zä]{3,})[-.,/ ]+(\d{4}|\d{2})\.?$/;
 const DIGITS_ONLY = /^(\d{2})(\d{2})(\d{4})$/;
+// "27-12-31" is either 2027-12-31 or 27.12.2031.
+const SHORTENED_ISO = /^[2-9]\d-\d{1,2}-\d{2}$/;
+const ZERO_PADDED_YEAR = /^0\d{3}$/;
 
 export type TypedDay = { day: Day } | { problem: 'unreadable' | 'ambiguous' | 'no_such_day' };
 
@@ -17,6 +20,7 @@ export function readTypedDay(input: string): TypedDay {
   const yearFirst = YEAR_FIRST.exec(text)?.slice(1).reverse();
   const [date, month, year] = yearFirst ?? (DAY_FIRST.exec(text) ?? DIGITS_ONLY.exec(text))?.slice(1) ?? [];
   if (!date || !month || !year) return { problem: 'unreadable' };
+  if (SHORTENED_ISO.test(text) || ZERO_PADDED_YEAR.test(year)) return { problem: 'unreadable' };
 
   // Many learners come from countries where 02/06 is the sixth of February.
   const swappable = Number(date) <= 12 && Number(month) <= 12 && Number(date) !== Number(month);

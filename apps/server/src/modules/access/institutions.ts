@@ -18,6 +18,10 @@ export function randomCode(): string {
   ).join('');
 }
 
+export function normalizeName(name: string): string {
+  return name.normalize().replace(/\s+/g, ' ').trim();
+}
+
 export async function createInstitution(db: Database, licence: Licence): Promise<void> {
   await db.insert(institutions).values(licence);
 }
@@ -32,10 +36,10 @@ export function listInstitutions(db: Database): Promise<InstitutionUsage[]> {
 
 /** Finds an institution by its id, code or name, as an operator types them. */
 export async function getInstitution(db: Database, reference: string): Promise<InstitutionUsage> {
-  const plain = (text: string): string => text.normalize().trim().toLowerCase();
+  const normalizedReference = normalizeName(reference).toLowerCase();
   const typedCode = typedCodeSchema.safeParse(reference).data;
   const [match, another] = (await listInstitutions(db)).filter(
-    ({ id, code, name }) => code === typedCode || [id, plain(name)].includes(plain(reference)),
+    ({ id, code, name }) => code === typedCode || [id, name.toLowerCase()].includes(normalizedReference),
   );
   if (!match) throw new Refusal('unknown', `No institution has the id, code or name "${reference}".`);
   if (another) throw new Refusal('invalid_request', `"${reference}" fits several institutions. Give the id.`);
