@@ -32,6 +32,8 @@ test.each([
   [MODULE, 'id: aufnahme', 'id: anders', 'id', 'name of its folder'],
   [MODULE, 'clipboard', 'rocket', 'picture', '"rocket" is none of'],
   [MODULE, 'Sie nehmen auf.', 'x'.repeat(111), 'summary', 'longer than 110'],
+  [MODULE, 'order: 3', 'order: "3"', 'order', 'without quotes'],
+  [MODULE, 'order: 3', 'order: 3.5', 'order', 'whole number'],
   [CARDS, 'plural:', 'plurale:', 'oedem', 'unknown key "plurale"'],
   [CARDS, 'id: oedem', 'id: Ödem', 'Ödem › id', 'a-z, 0-9 and hyphen'],
   [CARDS, 'id: oedem\n  ', '', 'no. 1 › id', 'is missing'],
@@ -86,6 +88,8 @@ test.each([
   ['modules/wunden/flashcard.yaml', '[]', '', 'is none of module.yaml, flashcards.yaml'],
   [CARDS, Buffer.from(SAMPLE[CARDS], 'latin1'), '', 'UTF-8'],
   [CARDS, 'id: oedem', '', 'must be a list'],
+  [CARDS, '', '', 'is empty'],
+  [PAIRS, '', '', 'is empty'],
   ['pronunciation.yaml', 'sounds: { Team: tθm }', 'sounds › Team', '"θ" is no German sound'],
   ['recordings/oedem.term.ogg', 'sound', '', 'WAV, MP3 or M4A'],
   ['recordings/odem.term.wav', 'sound', 'odem.term', 'names no spoken text'],
@@ -146,4 +150,13 @@ test('checks chosen folders alone, but still against the others', async () => {
     fault('', 'wunder', 'neither a module nor a case'),
     fault(SECOND_CARDS, 'oedem', CARDS),
   ]);
+});
+
+test.each([
+  ['exam', 'is none of modules, exams'],
+  ['recording', 'is none of modules, exams'],
+  ['modules/aufnahme/conversations/alt', 'must be a file'],
+])('reports the unexpected directory %s', async (directory, cause) => {
+  const contentDirectory = await writeSample({ [`${directory}/file.yaml`]: 'id: a' });
+  expect(await faultsOf(contentDirectory)).toEqual([fault(directory, '', cause)]);
 });

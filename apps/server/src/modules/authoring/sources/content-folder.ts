@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LineCounter, parseDocument, visit } from 'yaml';
@@ -28,10 +28,10 @@ export class ContentFolder {
     return data === undefined ? undefined : this.validate(file, schema, data);
   }
 
-  /** The sound items of a list file, which may be missing. */
+  /** The valid items of the list in `file`. The file may be missing, but an empty one is a fault. */
   async readItems<T>(file: string, schema: z.ZodType<T>): Promise<Located<T>[]> {
     if (!existsSync(join(this.dir, file))) return [];
-    const entries = (await this.read(file, z.array(z.unknown()).nullable())) ?? [];
+    const entries = (await this.read(file, z.array(z.unknown()))) ?? [];
     return entries.flatMap((entry, index) => {
       const item = this.validate(file, schema, entry, [nameOf(entry, index)]);
       return item ? [{ ...item, file }] : [];
@@ -45,6 +45,7 @@ export class ContentFolder {
   private async parse(file: string): Promise<unknown> {
     const path = join(this.dir, file);
     if (!existsSync(path)) return this.fault(file, '', 'is missing');
+    if (statSync(path).isDirectory()) return this.fault(file, '', 'must be a file, not a directory');
     const source = plainText(await readFile(path));
     if (source.includes('\uFFFD')) return this.fault(file, '', 'must be saved as UTF-8');
 
@@ -102,6 +103,8 @@ const SYNTAX_CAUSES: Partial<Record<string, string>> = {
 
 const TYPE_CAUSES: Partial<Record<string, string>> = {
   string: 'must be text; put it in quotes',
+  number: 'must be a number, without quotes or a unit',
+  int: 'must be a whole number',
   array: 'must be a list',
   object: 'must be a set of keys and values',
 };

@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import { situationSchema, SUBJECT_PICTURES } from '@stationsklar/core';
 import { z } from 'zod';
 import type { ContentFolder, Located } from './content-folder';
@@ -47,6 +48,15 @@ export interface Sources {
   cases: CaseSource[];
 }
 
+const ROOT_ENTRIES = [
+  'modules',
+  'exams',
+  'audio',
+  'recordings',
+  'voices.yaml',
+  'pronunciation.yaml',
+  'accepted-words.txt',
+];
 const MODULE_FILES = [
   'module.yaml',
   'flashcards.yaml',
@@ -62,6 +72,7 @@ const EXAM_PARTS = [
 
 export async function readSources(folder: ContentFolder): Promise<Sources> {
   const sources: Sources = { modules: [], cases: [] };
+  await reportUnknownEntries(folder, '', ROOT_ENTRIES);
   for (const id of await folder.list('modules')) sources.modules.push(await readModule(folder, id));
   for (const id of await folder.list('exams')) sources.cases.push(await readCase(folder, id));
   if (sources.modules.length === 0) folder.fault('modules', '', `no module found in ${folder.dir}`);
@@ -110,16 +121,26 @@ async function readCase(folder: ContentFolder, caseId: string): Promise<CaseSour
   return { head, dialogues };
 }
 
-/** Reads the first of `files`, and refuses any other name, since a misspelt file would go unread. */
+/** A misspelt file or directory would otherwise be left out of the course without an error. */
+async function reportUnknownEntries(
+  content: ContentFolder,
+  directory: string,
+  expectedNames: string[],
+): Promise<void> {
+  for (const name of await content.list(directory)) {
+    if (!expectedNames.includes(name))
+      content.fault(posix.join(directory, name), '', `is none of ${expectedNames.join(', ')}`);
+  }
+}
+
+/** Reads the first of `files`, and reports each entry of `path` that is not in `files`. */
 async function readHead<T extends { id: string }>(
   folder: ContentFolder,
   path: string,
   files: string[],
   schema: z.ZodType<T>,
 ): Promise<Located<T> | undefined> {
-  for (const name of await folder.list(path)) {
-    if (!files.includes(name)) folder.fault(`${path}/${name}`, '', `is none of ${files.join(', ')}`);
-  }
+  await reportUnknownEntries(folder, path, files);
   const file = `${path}/${files[0]}`;
   const head = await folder.read(file, schema);
   if (head && !path.endsWith(`/${head.id}`)) folder.fault(file, 'id', 'must be the name of its folder');
