@@ -2,7 +2,6 @@ import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigat
 import { PROFILE_KEY } from '@stationsklar/core';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { useAuth } from '../features/auth/auth-context';
 import { UnreadableDataScreen } from '../features/auth/UnreadableDataScreen';
@@ -11,9 +10,6 @@ import { LearnerProvider } from '../features/learner/LearnerProvider';
 import { useServices } from '../services/services';
 import { useColors } from '../theme';
 import { GuestStack, LearnerStack, OnboardingStack } from './stacks';
-
-// Removes inactive tabs from the layout. This is already the default on iOS and Android.
-if (!screensEnabled()) enableScreens();
 
 const GuestNavigation = createStaticNavigation(GuestStack);
 const OnboardingNavigation = createStaticNavigation(OnboardingStack);
