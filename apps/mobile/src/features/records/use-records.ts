@@ -1,20 +1,33 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { descending, grantsAccess, type Entitlement, type Preferences } from '@stationsklar/core';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { subscribeToClock } from '../../lib/use-today';
 import { useLearner } from '../learner/learner-context';
 import { preferencesEdited, preferencesOf } from './changes';
 import type { Records, RecordsState } from './records-state';
 
-const ignoreChanges = (): (() => void) => () => undefined;
-
-/** Follows the records only while the screen is in front, so that an answer redraws no screen behind it. */
+/**
+ * Re-renders on a change of the selected value, but only while the screen is focused or when it regains focus.
+ * `useIsFocused` would also re-render every caller on each navigation.
+ */
 export function useRecords<T>(select: (state: RecordsState) => T): T {
   const { state } = useLearner().records;
-  return useSyncExternalStore(useIsFocused() ? state.subscribe : ignoreChanges, () =>
-    select(state.getState()),
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromStore = state.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [state, navigation],
   );
+  return useSyncExternalStore(subscribe, () => select(state.getState()));
 }
 
 export function useAllRecords(): Records {
