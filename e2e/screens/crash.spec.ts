@@ -12,6 +12,7 @@ test.beforeEach(async ({ app, page, phone, signInNewAccount }) => {
   await app.leaveModule();
   await app.openTab('Üben');
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- fault injection, limited to this test's page
     String.prototype.normalize = () => {
       throw new Error('Injected render error');
     };
