@@ -1,5 +1,5 @@
 import { situationSchema } from '@stationsklar/core';
-import { useDeferredValue, useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { FadeUp } from '../../components/FadeUp';
 import { Screen } from '../../components/Screen';
@@ -45,22 +45,22 @@ export function HomeScreen(): ReactElement {
       )}
       <FadeUp>
         <CountdownBanner />
+        <NextUp />
       </FadeUp>
       <FadeUp order={1}>
-        <NextUp />
         <DueTiles />
       </FadeUp>
-      <Modules />
+      <FadeUp order={2}>
+        <ModuleSections />
+      </FadeUp>
     </Screen>
   );
 }
 
-function Modules(): ReactElement | null {
-  // The list starts below the fold, so the first frame does not wait for it.
-  const modules = useDeferredValue(useCourse().modules, []);
-  if (modules.length === 0) return null;
+function ModuleSections(): ReactElement {
+  const { modules } = useCourse();
   return (
-    <FadeUp order={2}>
+    <>
       {situationSchema.options.map((situation) => (
         <Section key={situation} title={SITUATIONS[situation].title}>
           {modules
@@ -70,6 +70,6 @@ function Modules(): ReactElement | null {
             ))}
         </Section>
       ))}
-    </FadeUp>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ResultSummary } from '@stationsklar/core';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FadeUp } from '../../components/FadeUp';
@@ -31,8 +31,6 @@ export function ProgressScreen(): ReactElement {
   const results = useResults();
   const { current } = useStreak();
   const standing = standingOf(course, records);
-  // The details fade in after the summary, so the first frame does not wait for them.
-  const areDetailsMounted = useDeferredValue(true, false);
   return (
     <Screen header={<TabTitle title="Fortschritt" />}>
       <FadeUp>
@@ -49,7 +47,9 @@ export function ProgressScreen(): ReactElement {
         />
         <SimulationsCard results={results} />
       </FadeUp>
-      {areDetailsMounted && <ProgressDetails results={results} standing={standing} />}
+      <FadeUp order={1}>
+        <ProgressDetails results={results} standing={standing} />
+      </FadeUp>
     </Screen>
   );
 }
@@ -63,7 +63,7 @@ function ProgressDetails({ results, standing }: DetailsProps): ReactElement {
   const navigation = useNavigation();
   const patterns = patternsOf(useCourse(), useAllRecords()).slice(0, ROWS_SHOWN);
   return (
-    <FadeUp order={1}>
+    <>
       <StreakCalendar />
       <Section title="Verlauf">
         {results.length === 0 && (
@@ -108,6 +108,6 @@ function ProgressDetails({ results, standing }: DetailsProps): ReactElement {
       <Section title="Karten und Module">
         <CourseCards standing={standing} />
       </Section>
-    </FadeUp>
+    </>
   );
 }

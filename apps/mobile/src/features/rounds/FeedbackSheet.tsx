@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@
 import { notificationAsync } from 'expo-haptics';
 import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import { Easing, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -17,7 +17,7 @@ const HANDLE_HEIGHT = 24;
 /** Pulled down, the sheet shows only its verdict. */
 const LOWERED_HEIGHT = 64;
 const MAX_SHARE_OF_SCREEN = 0.62;
-const RISE = { duration: motionMs.enter };
+const OPEN_ANIMATION = { duration: motionMs.enter, easing: Easing.out(Easing.cubic) };
 
 interface Props {
   verdict: Verdict;
@@ -58,7 +58,7 @@ function Sheet({ verdict, onNext, offer, children }: Props): ReactElement {
         onChange={(index) => setLowered(index === 0)}
         enableContentPanningGesture={false}
         animateOnMount={!isMotionReduced}
-        animationConfigs={RISE}
+        animationConfigs={OPEN_ANIMATION}
         // The library's own handling of Reduce Motion can leave the sheet closed.
         overrideReduceMotion={ReduceMotion.Never}
         accessible={false}
