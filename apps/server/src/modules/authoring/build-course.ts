@@ -11,7 +11,7 @@ import {
 import type { Utterance } from '../speech/clips';
 import { shortHash } from '../speech/short-hash';
 import type { Course, ExamCase } from './course';
-import type { Located } from './sources/content-folder';
+import type { Located } from './sources/content-directory';
 import type { DialogueSource, ReplySource } from './sources/dialogues';
 import type { CaseSource, ModuleSource, Sources } from './sources/read-sources';
 

@@ -1,5 +1,5 @@
 import type { CourseFault } from './faults';
-import type { Located } from './sources/content-folder';
+import type { Located } from './sources/content-directory';
 import type { DialogueSource } from './sources/dialogues';
 import type { CollocationSource } from './sources/drills';
 import type { Sources } from './sources/read-sources';
@@ -14,7 +14,7 @@ export function crossFaults({ modules, cases }: Sources): CourseFault[] {
   const cards = modules.flatMap((module) => module.cards);
   const collocations = modules.flatMap((module) => module.collocations);
   const pairs = modules.flatMap((module) => module.pairs);
-  const dialogues = [...modules, ...cases].flatMap((folder) => folder.dialogues);
+  const dialogues = [...modules, ...cases].flatMap((directory) => directory.dialogues);
   const turnLists = dialogues.map(({ file, turns }) => turns.map(({ id }) => ({ file, id })));
   const idSpaces: Item[][] = [[...moduleHeads, ...dialogues], cards, collocations, pairs, ...turnLists];
   return [
@@ -30,7 +30,7 @@ export function crossFaults({ modules, cases }: Sources): CourseFault[] {
   ];
 }
 
-/** Both places get the fault, so that it shows whichever of their folders is checked. */
+/** Both places get the fault, so that it shows whichever of their directories is checked. */
 function doubles<T extends Item>(items: T[], what: string, valueOf: (item: T) => string): CourseFault[] {
   const firsts = new Map<string, T>();
   const fault = (item: T, other: T): CourseFault => ({

@@ -29,7 +29,7 @@ const fault = (file, item, cause) => ({ file, item, cause: expect.stringContaini
 // prettier-ignore
 test.each([
   // file, passage, replacement, item, cause
-  [MODULE, 'id: aufnahme', 'id: anders', 'id', 'name of its folder'],
+  [MODULE, 'id: aufnahme', 'id: anders', 'id', 'name of its directory'],
   [MODULE, 'clipboard', 'rocket', 'picture', '"rocket" is none of'],
   [MODULE, 'Sie nehmen auf.', 'x'.repeat(111), 'summary', 'longer than 110'],
   [MODULE, 'order: 3', 'order: "3"', 'order', 'without quotes'],
@@ -118,7 +118,7 @@ test('refuses a distractor that another module teaches as the answer', async () 
   ]);
 });
 
-test('refuses a module with nothing to do, and a folder with no course', async () => {
+test('refuses a module with nothing to do, and a directory with no course', async () => {
   const dir = await writeSample({ [SECOND_CARDS]: null });
   expect(await faultsOf(dir)).toEqual([fault(SECOND_MODULE, 'wunden', 'has no activity')]);
   expect(await faultsOf(join(dir, 'elsewhere'))).toContainEqual(fault('modules', '', 'no module found'));
@@ -142,7 +142,7 @@ test('lists the faults of all files in one message', async () => {
   );
 });
 
-test('checks chosen folders alone, but still against the others', async () => {
+test('checks chosen directories alone, but still against the others', async () => {
   const dir = await writeSample({ ...edited(SECOND_CARDS, 'id: steril', 'id: oedem'), [TALK]: 'id: [' });
   const { course, faults } = await readDraft(dir, ['wunden', 'wunder']);
   expect(course).toMatchObject({ modules: [{ id: 'wunden', isPremium: true }], cases: [] });

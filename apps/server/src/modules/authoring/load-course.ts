@@ -5,7 +5,7 @@ import { buildCourse } from './build-course';
 import type { Course } from './course';
 import { crossFaults } from './cross-checks';
 import { CourseError, refuseFaults, type CourseFault } from './faults';
-import { ContentFolder } from './sources/content-folder';
+import { ContentDirectory } from './sources/content-directory';
 import { readSources } from './sources/read-sources';
 import { readSpeech } from './sources/read-speech';
 
@@ -32,10 +32,10 @@ export async function loadCourse(contentDir: string): Promise<Course> {
  * cases are read just to be compared with, and may be unfinished.
  */
 export async function readDraft(contentDir: string, only?: readonly string[]): Promise<Draft> {
-  const folder = new ContentFolder(contentDir);
-  const sources = await readSources(folder);
-  const speech = await readSpeech(folder);
-  const faults = [...folder.faults, ...crossFaults(sources)];
+  const directory = new ContentDirectory(contentDir);
+  const sources = await readSources(directory);
+  const speech = await readSpeech(directory);
+  const faults = [...directory.faults, ...crossFaults(sources)];
   if (!speech) throw new CourseError(faults);
 
   const clips: Clip[] = [];
@@ -46,7 +46,7 @@ export async function readDraft(contentDir: string, only?: readonly string[]): P
   });
   const draft = { course, clips, speech, faults };
   if (only)
-    return narrowed(draft, only, [...(await folder.list('modules')), ...(await folder.list('exams'))]);
+    return narrowed(draft, only, [...(await directory.list('modules')), ...(await directory.list('exams'))]);
   return faults.length > 0 ? draft : { ...draft, faults: strayRecordings(draft) };
 }
 
@@ -70,13 +70,13 @@ function strayRecordings({ clips, speech }: Draft): CourseFault[] {
     }));
 }
 
-function narrowed(draft: Draft, only: readonly string[], folderIds: string[]): Draft {
+function narrowed(draft: Draft, only: readonly string[], directoryIds: string[]): Draft {
   const isChosen = ({ id }: { id: string }): boolean => only.includes(id);
   const matters = ({ file }: { file: string }): boolean => {
     const id = /^(?:modules|exams)\/([^/]+)/.exec(file)?.[1];
     return id === undefined || isChosen({ id });
   };
-  const unknown = only.filter((id) => !folderIds.includes(id));
+  const unknown = only.filter((id) => !directoryIds.includes(id));
   return {
     ...draft,
     course: { modules: draft.course.modules.filter(isChosen), cases: draft.course.cases.filter(isChosen) },

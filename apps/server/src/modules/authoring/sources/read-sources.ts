@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
 import { situationSchema, SUBJECT_PICTURES } from '@stationsklar/core';
 import { z } from 'zod';
-import type { ContentFolder, Located } from './content-folder';
+import type { ContentDirectory, Located } from './content-directory';
 import { conversationSource, examPartSource, personPicture, type DialogueSource } from './dialogues';
 import {
   cardSource,
@@ -70,26 +70,26 @@ const EXAM_PARTS = [
   { number: 2, kind: 'exam2', partner: 'colleague' },
 ] as const;
 
-export async function readSources(folder: ContentFolder): Promise<Sources> {
+export async function readSources(directory: ContentDirectory): Promise<Sources> {
   const sources: Sources = { modules: [], cases: [] };
-  await reportUnknownEntries(folder, '', ROOT_ENTRIES);
-  for (const id of await folder.list('modules')) sources.modules.push(await readModule(folder, id));
-  for (const id of await folder.list('exams')) sources.cases.push(await readCase(folder, id));
-  if (sources.modules.length === 0) folder.fault('modules', '', `no module found in ${folder.dir}`);
+  await reportUnknownEntries(directory, '', ROOT_ENTRIES);
+  for (const id of await directory.list('modules')) sources.modules.push(await readModule(directory, id));
+  for (const id of await directory.list('exams')) sources.cases.push(await readCase(directory, id));
+  if (sources.modules.length === 0) directory.fault('modules', '', `no module found in ${directory.dir}`);
   return sources;
 }
 
-async function readModule(folder: ContentFolder, moduleId: string): Promise<ModuleSource> {
+async function readModule(directory: ContentDirectory, moduleId: string): Promise<ModuleSource> {
   const path = `modules/${moduleId}`;
-  const known = folder.faults.length;
-  const head = await readHead(folder, path, MODULE_FILES, moduleHead);
-  const cards = await folder.readItems(`${path}/flashcards.yaml`, cardSource);
-  const collocations = await folder.readItems(`${path}/collocations.yaml`, collocationSource);
-  const pairs = await folder.readItems(`${path}/register.yaml`, pairSource);
+  const known = directory.faults.length;
+  const head = await readHead(directory, path, MODULE_FILES, moduleHead);
+  const cards = await directory.readItems(`${path}/flashcards.yaml`, cardSource);
+  const collocations = await directory.readItems(`${path}/collocations.yaml`, collocationSource);
+  const pairs = await directory.readItems(`${path}/register.yaml`, pairSource);
   const dialogues: Located<DialogueSource>[] = [];
-  for (const name of await folder.list(`${path}/conversations`)) {
+  for (const name of await directory.list(`${path}/conversations`)) {
     const file = `${path}/conversations/${name}`;
-    const source = await folder.read(file, conversationSource);
+    const source = await directory.read(file, conversationSource);
     if (source)
       dialogues.push({
         ...source,
@@ -102,20 +102,20 @@ async function readModule(folder: ContentFolder, moduleId: string): Promise<Modu
       });
   }
   const isEmpty = [cards, collocations, pairs, dialogues].every((items) => items.length === 0);
-  if (isEmpty && folder.faults.length === known)
-    folder.fault(`${path}/module.yaml`, moduleId, 'has no activity');
+  if (isEmpty && directory.faults.length === known)
+    directory.fault(`${path}/module.yaml`, moduleId, 'has no activity');
   return { head, cards, collocations, pairs, dialogues };
 }
 
-async function readCase(folder: ContentFolder, caseId: string): Promise<CaseSource> {
+async function readCase(directory: ContentDirectory, caseId: string): Promise<CaseSource> {
   const path = `exams/${caseId}`;
-  const head = await readHead(folder, path, CASE_FILES, caseHead);
+  const head = await readHead(directory, path, CASE_FILES, caseHead);
   const dialogues: Located<DialogueSource>[] = [];
   for (const { number, kind, partner } of EXAM_PARTS) {
     const file = `${path}/part${number}.yaml`;
-    const source = await folder.read(file, examPartSource);
+    const source = await directory.read(file, examPartSource);
     if (!source) continue;
-    if (source.id !== `${caseId}-${number}`) folder.fault(file, 'id', `must be "${caseId}-${number}"`);
+    if (source.id !== `${caseId}-${number}`) directory.fault(file, 'id', `must be "${caseId}-${number}"`);
     dialogues.push({ ...source, file, moduleId: null, caseId, kind, partner });
   }
   return { head, dialogues };
@@ -123,7 +123,7 @@ async function readCase(folder: ContentFolder, caseId: string): Promise<CaseSour
 
 /** A misspelt file or directory would otherwise be left out of the course without an error. */
 async function reportUnknownEntries(
-  content: ContentFolder,
+  content: ContentDirectory,
   directory: string,
   expectedNames: string[],
 ): Promise<void> {
@@ -135,14 +135,14 @@ async function reportUnknownEntries(
 
 /** Reads the first of `files`, and reports each entry of `path` that is not in `files`. */
 async function readHead<T extends { id: string }>(
-  folder: ContentFolder,
+  directory: ContentDirectory,
   path: string,
   files: string[],
   schema: z.ZodType<T>,
 ): Promise<Located<T> | undefined> {
-  await reportUnknownEntries(folder, path, files);
+  await reportUnknownEntries(directory, path, files);
   const file = `${path}/${files[0]}`;
-  const head = await folder.read(file, schema);
-  if (head && !path.endsWith(`/${head.id}`)) folder.fault(file, 'id', 'must be the name of its folder');
+  const head = await directory.read(file, schema);
+  if (head && !path.endsWith(`/${head.id}`)) directory.fault(file, 'id', 'must be the name of its directory');
   return head && { ...head, file };
 }

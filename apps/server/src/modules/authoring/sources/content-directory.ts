@@ -11,14 +11,14 @@ const SYSTEM_FILES = /^(\.|thumbs\.db$|desktop\.ini$)/i;
 const byNumberAndName = new Intl.Collator('de', { numeric: true }).compare;
 
 /** Reads the editor's files and collects their faults, so that one run reports them all. */
-export class ContentFolder {
+export class ContentDirectory {
   readonly faults: CourseFault[] = [];
 
   constructor(readonly dir: string) {}
 
-  /** The names in a folder, which may be missing. */
-  async list(folder: string): Promise<string[]> {
-    const path = join(this.dir, folder, '/');
+  /** The names in a directory, which may be missing. */
+  async list(directory: string): Promise<string[]> {
+    const path = join(this.dir, directory, '/');
     const names = existsSync(path) ? await readdir(path) : [];
     return names.filter((name) => !SYSTEM_FILES.test(name)).sort(byNumberAndName);
   }
