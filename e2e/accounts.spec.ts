@@ -35,6 +35,12 @@ test.describe('registration', () => {
     await expect(app.getAlert('gibt es schon ein Konto')).toBeVisible();
   });
 
+  test('shows the retry hint when the request times out', async ({ app, phone }) => {
+    await phone.interceptApi('auth/register', () => undefined);
+    await app.registerAccount(registration());
+    await expect(app.getAlert('versuchen Sie es noch einmal')).toBeVisible({ timeout: 60_000 });
+  });
+
   test('keeps the form values for a retry when the server is unreachable', async ({ app, phone }) => {
     const login = registration();
     await phone.blockApi();
