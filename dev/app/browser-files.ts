@@ -36,7 +36,7 @@ export const browserFiles: Files = {
     forgetUri(path);
     await del(path);
   },
-  async removeFolder(folder) {
+  async removeDirectory(folder) {
     const paths = await pathsIn(folder);
     paths.forEach(forgetUri);
     await delMany(paths);

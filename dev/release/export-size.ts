@@ -13,7 +13,7 @@ interface ExportMetadata {
   fileMetadata: Partial<Record<Platform, { bundle: string; assets: { path: string }[] }>>;
 }
 
-const ANDROID_SIZE_LIMITS: ExportSize = { bytecode: 6_000_000, total: 7_500_000 };
+export const ANDROID_SIZE_LIMITS: ExportSize = { bytecode: 6_000_000, total: 7_500_000 };
 
 export function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;

@@ -1,4 +1,5 @@
 import { freeModule } from '../support/course';
+import { rateCards } from '../support/drills';
 import { expect } from '../support/fixtures';
 import { test } from './audit-screen';
 
@@ -30,8 +31,7 @@ test('the summary of a round passes the audit', async ({ app, auditScreen }) => 
   await app.tapRows('Karteikarten');
   for (let cardNumber = 1; cardNumber <= 10; cardNumber += 1) {
     await expect(app.getText(`${cardNumber}/10`)).toBeVisible();
-    await app.tapButton('Umdrehen');
-    await app.tapRows('Gut');
+    await rateCards(app, ['Gut']);
   }
   await auditScreen('round-summary', app.getHeading('Runde geschafft!'));
 });

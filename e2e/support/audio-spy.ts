@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { audioDirOf, clipFileOf } from '@stationsklar/server/modules/speech/clips';
 import { contentDir } from './course';
 
 interface Playback {
@@ -54,7 +55,7 @@ export async function installAudioSpy(page: Page) {
   await page.addInitScript(instrumentAudio);
 
   function getPlaybackRates(audioKey: string) {
-    const clipBase64 = readFileSync(join(contentDir, 'audio', `${audioKey}.mp3`), 'base64');
+    const clipBase64 = readFileSync(join(audioDirOf(contentDir), clipFileOf(audioKey)), 'base64');
     return playbacks.filter(({ contentBase64 }) => contentBase64 === clipBase64).map(({ rate }) => rate);
   }
 

@@ -27,7 +27,7 @@ export function memoryFiles(): Files & { entries: Map<string, string | Uint8Arra
     uriOf: async (path) => (entries.has(path) ? uriOf(path) : null),
     namesIn: async (folder) => pathsIn(folder).map((path) => path.slice(folder.length + 1)),
     remove: async (path) => void entries.delete(path),
-    removeFolder: async (folder) => pathsIn(folder).forEach((path) => entries.delete(path)),
+    removeDirectory: async (folder) => pathsIn(folder).forEach((path) => entries.delete(path)),
     removeRecording: () => undefined,
     removeAllRecordings: () => undefined,
   };

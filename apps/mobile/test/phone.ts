@@ -7,7 +7,7 @@ import { memoryFiles, memoryStore } from './memory-storage';
 import { forwardRequest } from './networks';
 
 const READ_METHODS = ['getItem', 'readText', 'uriOf', 'namesIn'];
-const WRITE_METHODS = ['setItem', 'removeItem', 'write', 'remove', 'removeFolder'];
+const WRITE_METHODS = ['setItem', 'removeItem', 'write', 'remove', 'removeDirectory'];
 
 /** Returns a `diskHook` that fails every `operation` ('read' or 'write') on a path containing `pathSubstring`. */
 export function failDiskAccess(operation, pathSubstring) {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { Scroller } from './Screen';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 interface Props {
@@ -33,8 +33,8 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
   );
 }
 
-/** A sheet over a dimmed screen, for a route that is presented as a transparent modal. */
-export function PanelPage({ title, onClose, children }: Props): ReactElement {
+/** A sheet over a dimmed screen. */
+function PanelSheet({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
@@ -63,8 +63,17 @@ export function PanelPage({ title, onClose, children }: Props): ReactElement {
 export function Panel(props: Props): ReactElement {
   return (
     <Overlay {...props}>
-      <PanelPage {...props} />
+      <PanelSheet {...props} />
     </Overlay>
+  );
+}
+
+/** For a route that is presented as a transparent modal. Like `Page`, it provides the main landmark. */
+export function PanelPage(props: Props): ReactElement {
+  return (
+    <Stack grow role="main">
+      <PanelSheet {...props} />
+    </Stack>
   );
 }
 

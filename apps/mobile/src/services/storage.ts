@@ -15,7 +15,7 @@ export interface Files {
   uriOf(path: string): Promise<string | null>;
   namesIn(folder: string): Promise<string[]>;
   remove(path: string): Promise<void>;
-  removeFolder(folder: string): Promise<void>;
+  removeDirectory(folder: string): Promise<void>;
   /** Takes the address that the recorder gave. */
   removeRecording(uri: string): void;
   removeAllRecordings(): void;

@@ -1,7 +1,8 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useProvided } from '../../lib/use-provided';
-import type { Auth, SignOutReason } from './auth';
+import type { Auth } from './auth';
+import type { SignOutReason } from './token-manager';
 
 export const AuthContext = createContext<Auth | null>(null);
 

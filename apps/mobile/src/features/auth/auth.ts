@@ -5,8 +5,6 @@ import { openLearner, type Learner, type LearnerServices } from '../learner/open
 import { credentialsOf, readCredentials, writeCredentials, type Credentials } from './credentials';
 import type { SignOutReason } from './token-manager';
 
-export type { SignOutReason };
-
 export type AuthState =
   | { phase: 'starting' }
   | { phase: 'signedOut'; reason?: SignOutReason }

@@ -68,7 +68,7 @@ export function createAccountData(
       await Promise.allSettled(pendingWrites);
       // The journal is removed first: if its cursor survived a kill, sync would skip the deleted records.
       for (const name of ENTRY_NAMES) await storage.removeItem(resolvePath(name));
-      await files.removeFolder(directory);
+      await files.removeDirectory(directory);
     },
   };
 }

@@ -17,31 +17,29 @@ export function PaywallScreen(): ReactElement {
   const { goBack } = useNavigation();
   const { purchases } = useLearner();
   return (
-    <Stack grow role="main">
-      <PanelPage title="Stationsklar Premium" onClose={goBack}>
-        {useCourse().hasPremium ? (
-          <StateView
-            pose="cheering"
-            title="Premium ist aktiv!"
-            text="Alle Module und Simulationen sind jetzt offen."
-          >
-            <Button label="Weiter" onPress={goBack} />
-          </StateView>
-        ) : (
-          <>
-            <Benefits />
-            {purchases && <StoreOffer purchases={purchases} />}
-            <CodeForm />
-            {!purchases && (
-              <Notice
-                kind="info"
-                text="Käufe sind in dieser Version nicht verfügbar. Fragen Sie Ihre Klinik oder Schule nach einem Code."
-              />
-            )}
-          </>
-        )}
-      </PanelPage>
-    </Stack>
+    <PanelPage title="Stationsklar Premium" onClose={goBack}>
+      {useCourse().hasPremium ? (
+        <StateView
+          pose="cheering"
+          title="Premium ist aktiv!"
+          text="Alle Module und Simulationen sind jetzt offen."
+        >
+          <Button label="Weiter" onPress={goBack} />
+        </StateView>
+      ) : (
+        <>
+          <Benefits />
+          {purchases && <StoreOffer purchases={purchases} />}
+          <CodeForm />
+          {!purchases && (
+            <Notice
+              kind="info"
+              text="Käufe sind in dieser Version nicht verfügbar. Fragen Sie Ihre Klinik oder Schule nach einem Code."
+            />
+          )}
+        </>
+      )}
+    </PanelPage>
   );
 }
 

@@ -46,15 +46,11 @@ async function readSnapshot(data: AccountData, collection: Collection): Promise<
 }
 
 async function writeSnapshot(data: AccountData, collection: Collection, state: RecordsState): Promise<void> {
-  const shardNames = getShardNames(collection);
-  const changes = listRecords(state, collection);
-  for (const [shardIndex, name] of shardNames.entries()) {
-    const shard = changes.filter((change) => hashOf(keyOf(change)) % shardNames.length === shardIndex);
-    await data.writeEntry(
-      name,
-      shard.map(({ record }) => record),
-    );
+  const shards = getShardNames(collection).map((name) => ({ name, records: [] as unknown[] }));
+  for (const change of listRecords(state, collection)) {
+    shards[hashOf(keyOf(change)) % shards.length]?.records.push(change.record);
   }
+  for (const { name, records } of shards) await data.writeEntry(name, records);
 }
 
 /** The file is named after its content, so a retry is idempotent and earlier files are kept. */

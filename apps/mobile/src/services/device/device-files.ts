@@ -38,7 +38,7 @@ export const deviceFiles: Files = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
   remove: async (path) => deleteIfExists(getFile(path)),
-  removeFolder: async (path) => deleteIfExists(getDirectory(path)),
+  removeDirectory: async (path) => deleteIfExists(getDirectory(path)),
   removeRecording: (uri) => deleteIfExists(new File(uri)),
   removeAllRecordings() {
     for (const name of RECORDING_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));

@@ -31,7 +31,7 @@ describe('files', () => {
 
   test('ignores the removal of a missing path', async () => {
     await expect(files.remove('missing/a.json')).resolves.toBeUndefined();
-    await expect(files.removeFolder('missing')).resolves.toBeUndefined();
+    await expect(files.removeDirectory('missing')).resolves.toBeUndefined();
   });
 
   test('writes bytes to a new subdirectory of the document directory', async () => {
@@ -66,7 +66,7 @@ describe('files', () => {
   test('removes only the given directory', async () => {
     await files.write('accounts/a/audio/clip.mp3', 'audio');
     await files.write('accounts/ab/audio/clip.mp3', 'audio');
-    await files.removeFolder('accounts/a');
+    await files.removeDirectory('accounts/a');
     expect(await files.namesIn('accounts')).toEqual(['ab']);
   });
 

@@ -123,13 +123,13 @@ async function readCase(directory: ContentDirectory, caseId: string): Promise<Ca
 
 /** A misspelt file or directory would otherwise be left out of the course without an error. */
 async function reportUnknownEntries(
-  content: ContentDirectory,
-  directory: string,
+  directory: ContentDirectory,
+  path: string,
   expectedNames: string[],
 ): Promise<void> {
-  for (const name of await content.list(directory)) {
+  for (const name of await directory.list(path)) {
     if (!expectedNames.includes(name))
-      content.fault(posix.join(directory, name), '', `is none of ${expectedNames.join(', ')}`);
+      directory.fault(posix.join(path, name), '', `is none of ${expectedNames.join(', ')}`);
   }
 }
 
